@@ -1,0 +1,34 @@
+import { type Day, dayFromParts, partsOf } from '@/format/days';
+
+/** The same date some months away, or that month's last day where it has no such date. */
+export function shiftMonths(day: Day, months: number): Day {
+  const { year, month, date } = partsOf(day);
+  return Math.min(
+    dayFromParts(year, month + months, date),
+    dayFromParts(year, month + months + 1, 0),
+  );
+}
+
+/** An anniversary of 29 February falls on 1 March in other years. */
+export function anniversary(day: Day, years: number): Day {
+  const { year, month, date } = partsOf(day);
+  return dayFromParts(year + years, month, date);
+}
+
+export function wholeYearsBetween(from: Day, to: Day): number {
+  const years = partsOf(to).year - partsOf(from).year;
+  return anniversary(from, years) > to ? years - 1 : years;
+}
+
+/** 365 or 366. */
+export function firstYearLength(day: Day): number {
+  return anniversary(day, 1) - day;
+}
+
+/** The first day of the three months before `today`, as the labour ministry's calculator has it. */
+export function wageWindowStart(today: Day): Day {
+  const start = shiftMonths(today, -3);
+  const { month, date } = partsOf(start);
+  const missingInFebruary = month === 2 && date < partsOf(today).date;
+  return missingInFebruary ? start + 1 : start;
+}

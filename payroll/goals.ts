@@ -1,0 +1,22 @@
+import { denoise } from '@/format/rounding';
+
+import type { Accrual } from './accrual';
+import { valueAt } from './line';
+
+const FIRST_RUNGS = [1, 3, 5, 10, 20, 30].map((millions) => millions * 1_000_000);
+const LATER_STEP = 50_000_000;
+
+/** The first rung strictly above the amount. */
+export function goalAbove(amount: number): number {
+  const reached = denoise(amount);
+  return (
+    FIRST_RUNGS.find((rung) => rung > reached) ??
+    (Math.floor(reached / LATER_STEP) + 1) * LATER_STEP
+  );
+}
+
+export function nextGoal(accrual: Accrual, instant: number): { goal: number; days: number } {
+  const amount = valueAt(accrual.amount, instant);
+  const goal = goalAbove(amount);
+  return { goal, days: Math.max(Math.ceil(denoise((goal - amount) / accrual.daily)), 1) };
+}

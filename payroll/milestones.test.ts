@@ -1,0 +1,64 @@
+import { at, planOf } from '@/testing/samples';
+
+import { afterEdit, afterWaiting, crossings } from './milestones';
+
+const newId = () => 'id';
+const paid = (monthly, from = '2025-01-06') => planOf({ entries: [{ from, monthly }] });
+const summary = (records) =>
+  records.map(({ threshold, silent }) => `${threshold ?? 'year'} ${silent ? 'silent' : 'earned'}`);
+const wait = (plan, records, since, now) =>
+  afterWaiting(plan, records, { since: at(since), now: at(now) }, newId);
+const NOON = '2027-01-06T12:00:00';
+
+test('a crossing is found to the second', () => {
+  const records = afterEdit(paid(510_761), [], at(NOON), newId);
+  expect(summary(wait(paid(510_761), records, NOON, '2027-01-06T12:00:33'))).toEqual([
+    'year silent',
+  ]);
+  expect(wait(paid(510_761), records, NOON, '2027-01-06T12:00:40')[1]).toMatchObject({
+    threshold: 1_000_000,
+    celebrated: false,
+    reachedAt: '2027-01-06T03:00:34.000Z',
+  });
+});
+
+test('the anniversary and 1M arrive together at midnight', () =>
+  expect(crossings(paid(3e6, '2026-03-01'), [], at(NOON), at('2027-12-31'))).toEqual([
+    { kind: 'anniversary', threshold: null, at: at('2027-03-01') },
+    { kind: 'amount', threshold: 1_000_000, at: at('2027-03-01') },
+  ]));
+
+test('a crossing that a later step took back still counts', () => {
+  const plan = planOf({
+    entries: [
+      { from: '2025-01-06', monthly: 510_761 },
+      { from: '2027-01-08', monthly: 100_000 },
+    ],
+  });
+  expect(summary(wait(plan, [], NOON, '2027-05-01'))).toEqual(['year silent', '1000000 earned']);
+});
+
+test('an edit crosses silently, and arms a silent record again when it goes back', () => {
+  const raised = afterEdit(paid(6e6), [], at(NOON), newId);
+  expect(summary(raised)).toEqual(['year silent', '1000000 silent', '10000000 silent']);
+  expect(summary(afterEdit(paid(3e6), raised, at(NOON), newId))).toHaveLength(2);
+});
+
+test('one that was earned is never armed again', () => {
+  const earned = wait(paid(510_761), [], NOON, '2027-01-07');
+  expect(afterEdit(paid(1_000), earned, at('2027-01-07'), newId)).toEqual(earned);
+});
+
+test('coming back from under 15 hours does not celebrate the same year again', () => {
+  const hours = [
+    ['2025-01-06', 20],
+    ['2027-01-06', 14],
+    ['2027-02-01', 20],
+  ];
+  const plan = planOf({ entries: hours.map(([from, hours]) => ({ from, wage: 10_000, hours })) });
+  const records = afterEdit(plan, [], at(NOON), newId);
+  expect(summary(wait(plan, records, NOON, '2027-03-01'))).toEqual([
+    'year silent',
+    '1000000 silent',
+  ]);
+});

@@ -1,0 +1,103 @@
+import { dayAt } from '@/format/days';
+import { denoise } from '@/format/rounding';
+import type { Milestone } from '@/models/stored';
+
+import { valueAt } from './line';
+import type { Plan } from './plan';
+import { severanceOn } from './severance';
+
+export type Mark = Pick<Milestone, 'kind' | 'threshold'>;
+export type Crossing = Mark & { at: number };
+
+const MARKS: Mark[] = [
+  { kind: 'anniversary', threshold: null },
+  { kind: 'amount', threshold: 1_000_000 },
+  { kind: 'amount', threshold: 10_000_000 },
+];
+
+function unrecorded(records: Mark[]): Mark[] {
+  return MARKS.filter((mark) => !records.some(({ threshold }) => threshold === mark.threshold));
+}
+
+/** Service kept through a stretch under 15 hours is still behind the user. */
+function isBehind(plan: Plan, mark: Mark, instant: number): boolean {
+  const { state, accrual } = severanceOn(plan, dayAt(instant));
+  if (!accrual || state === 'locked') return false;
+  return denoise(valueAt(accrual.amount, instant)) >= (mark.threshold ?? 0);
+}
+
+/**
+ * The first whole second, between two instants, at which each unrecorded mark is reached.
+ * It steps through the days, since the amount jumps at some midnights.
+ */
+export function crossings(plan: Plan, records: Mark[], since: number, until: number): Crossing[] {
+  const found: Crossing[] = [];
+  let waiting = unrecorded(records);
+  const lastDay = dayAt(until);
+  for (let day = dayAt(since); day <= lastDay && waiting.length > 0; day++) {
+    const { state, accrual } = severanceOn(plan, day);
+    if (state !== 'accruing') continue;
+    const { start, end, from, to } = accrual.amount;
+    for (const mark of waiting) {
+      const missing = Math.max(denoise((mark.threshold ?? 0) - from), 0);
+      const seconds =
+        missing && Math.ceil(denoise((missing / (to - from)) * ((end - start) / 1000)));
+      const at = Math.max(start + seconds * 1000, since);
+      if (at < end && at <= until) found.push({ ...mark, at });
+    }
+    waiting = unrecorded([...records, ...found]);
+  }
+  return found.sort((a, b) => a.at - b.at);
+}
+
+function withRecords(
+  records: Milestone[],
+  reached: Crossing[],
+  silent: boolean,
+  newId: () => string,
+): Milestone[] {
+  if (reached.length === 0) return records;
+  const added = reached.map(({ kind, threshold, at }) => ({
+    id: newId(),
+    kind,
+    threshold,
+    reachedAt: new Date(at).toISOString(),
+    celebrated: silent,
+    silent,
+  }));
+  return [...records, ...added];
+}
+
+function withSilentRecords(
+  plan: Plan,
+  records: Milestone[],
+  at: number,
+  newId: () => string,
+): Milestone[] {
+  const behind = unrecorded(records).filter((mark) => isBehind(plan, mark, at));
+  const reached = behind.map((mark) => ({ ...mark, at }));
+  return withRecords(records, reached, true, newId);
+}
+
+/** Records what the passing of time has earned. What was behind already earns nothing. */
+export function afterWaiting(
+  plan: Plan,
+  records: Milestone[],
+  span: { since: number; now: number },
+  newId: () => string,
+): Milestone[] {
+  const since = Math.min(span.since, span.now);
+  const known = withSilentRecords(plan, records, since, newId);
+  return withRecords(known, crossings(plan, known, since, span.now), false, newId);
+}
+
+/** An edit records what it crosses silently, and arms again what it takes back. */
+export function afterEdit(
+  plan: Plan,
+  records: Milestone[],
+  now: number,
+  newId: () => string,
+): Milestone[] {
+  const kept = records.filter((record) => !record.silent || isBehind(plan, record, now));
+  return withSilentRecords(plan, kept, now, newId);
+}

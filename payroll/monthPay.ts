@@ -1,0 +1,69 @@
+import { type Day, dayFromParts, midnight, partsOf } from '@/format/days';
+
+import { shiftMonths } from './calendar';
+import { type Line, lineThrough } from './line';
+import { type Plan, spansWithin } from './plan';
+
+/** A stretch of a period on one monthly amount. */
+export interface PayShare {
+  monthly: number;
+  start: number;
+  end: number;
+}
+
+export interface Period {
+  first: Day;
+  last: Day;
+  start: number;
+  end: number;
+  shares: PayShare[];
+  /** What the period really reaches, after a hire or a change inside it. */
+  total: number;
+}
+
+export function workedMs(share: PayShare, instant: number): number {
+  return Math.max(Math.min(instant, share.end) - share.start, 0);
+}
+
+function earnedBy({ shares, start, end }: Omit<Period, 'total'>, instant: number): number {
+  return shares.reduce(
+    (sum, share) => sum + share.monthly * (workedMs(share, instant) / (end - start)),
+    0,
+  );
+}
+
+export function periodOn(plan: Plan, day: Day): Period {
+  const { year, month, date } = partsOf(day);
+  const first = dayFromParts(
+    year,
+    date < plan.periodStartDay ? month - 1 : month,
+    plan.periodStartDay,
+  );
+  const next = shiftMonths(first, 1);
+  const period = {
+    first,
+    last: next - 1,
+    start: midnight(first),
+    end: midnight(next),
+    shares: spansWithin(plan, first, next).map(({ monthly, from, to }) => ({
+      monthly,
+      start: midnight(from),
+      end: midnight(to),
+    })),
+  };
+  return { ...period, total: earnedBy(period, period.end) };
+}
+
+export function payLine(period: Period, day: Day): Line {
+  return lineThrough(day, earnedBy(period, midnight(day)), earnedBy(period, midnight(day + 1)));
+}
+
+export function payRates({
+  from,
+  to,
+  start,
+  end,
+}: Line): Record<'second' | 'hour' | 'day', number> {
+  const second = ((to - from) * 1000) / (end - start);
+  return { second, hour: second * 3600, day: to - from };
+}

@@ -1,0 +1,60 @@
+import fc from 'fast-check';
+
+import { dateOf, dayOf, midnight } from '@/format/days';
+
+export const SEEDED = { seed: 20270106, numRuns: 150 };
+
+const amount = fc.oneof(
+  fc.integer({ min: 1, max: 1_000_000_000 }),
+  fc.integer({ min: 500_000, max: 9_000_000 }),
+);
+
+export const pay = fc.oneof(
+  fc.record({ monthly: amount }),
+  fc.record({
+    wage: fc.integer({ min: 1, max: 100_000 }),
+    hours: fc.integer({ min: 10, max: 800 }).map((tenths) => tenths / 10),
+  }),
+);
+
+/** A valid history with its settings, and an instant from before the start to years after it. */
+export const life = fc
+  .record({
+    start: fc.integer({ min: dayOf('2015-01-01'), max: dayOf('2028-12-31') }),
+    steps: fc.array(fc.tuple(fc.integer({ min: 1, max: 400 }), pay), {
+      minLength: 1,
+      maxLength: 6,
+    }),
+    periodStartDay: fc.integer({ min: 1, max: 28 }),
+    daysIn: fc.integer({ min: -40, max: 2_500 }),
+    second: fc.integer({ min: 0, max: 86_399 }),
+    settledAfter: fc.option(fc.nat(900), { freq: 2 }),
+    balanceAfter: fc.option(fc.nat(900), { freq: 2 }),
+    advanced: fc.record({
+      annualBonus: fc.nat(20_000_000),
+      monthlyFixedAllowance: fc.nat(500_000),
+      monthlyOvertime: fc.nat(500_000),
+      unusedLeaveDays: fc.nat(30),
+      pensionType: fc.constantFrom('severance', 'DB', 'DC'),
+    }),
+  })
+  .map(({ start, steps, periodStartDay, daysIn, second, settledAfter, balanceAfter, advanced }) => {
+    let next = start;
+    const entries = steps.map(([length, terms]) => {
+      next += length;
+      return { from: dateOf(next - length), ...terms };
+    });
+    const inService = (days) => (days === null || days > daysIn ? null : dateOf(start + days));
+    const dcBalanceDate = inService(balanceAfter);
+    return {
+      entries,
+      periodStartDay,
+      now: midnight(start + daysIn) + second * 1000,
+      advanced: {
+        ...advanced,
+        interimSettlementDate: inService(settledAfter),
+        dcBalanceDate,
+        dcBalance: dcBalanceDate && 7_000_000,
+      },
+    };
+  });

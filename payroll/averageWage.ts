@@ -8,6 +8,8 @@ import { leavePay } from './wage';
 export interface AverageWage {
   windowStart: Day;
   windowDays: number;
+  /** Each of the three months, at its day-weighted monthly amount. */
+  months: number[];
   pay: number;
   allowance: number;
   overtime: number;
@@ -29,11 +31,13 @@ export function averageWageOn(plan: Plan, day: Day): AverageWage {
   const windowStart = wageWindowStart(day);
   const twoMonthsAgo = shiftMonths(day, -2);
   const oneMonthAgo = shiftMonths(day, -1);
+  const months = [
+    dayWeightedMonthly(plan, windowStart, twoMonthsAgo),
+    dayWeightedMonthly(plan, twoMonthsAgo, oneMonthAgo),
+    dayWeightedMonthly(plan, oneMonthAgo, day),
+  ];
   const parts = {
-    pay:
-      dayWeightedMonthly(plan, windowStart, twoMonthsAgo) +
-      dayWeightedMonthly(plan, twoMonthsAgo, oneMonthAgo) +
-      dayWeightedMonthly(plan, oneMonthAgo, day),
+    pay: months.reduce((sum, month) => sum + month),
     allowance: 3 * advanced.monthlyFixedAllowance,
     overtime: 3 * advanced.monthlyOvertime,
     bonus: (advanced.annualBonus * 3) / 12,
@@ -41,5 +45,5 @@ export function averageWageOn(plan: Plan, day: Day): AverageWage {
   };
   const total = parts.pay + parts.allowance + parts.overtime + parts.bonus + parts.leave;
   const windowDays = day - windowStart;
-  return { ...parts, windowStart, windowDays, total, daily: total / windowDays };
+  return { ...parts, months, windowStart, windowDays, total, daily: total / windowDays };
 }

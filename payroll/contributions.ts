@@ -9,6 +9,8 @@ export interface ContributionYear {
   from: Day;
   countedDays: number;
   length: number;
+  /** The yearly wage, averaged over the counted days. */
+  meanWage: number;
   amount: number;
 }
 
@@ -42,7 +44,8 @@ export function contributionsOn(plan: Plan, day: Day): Contributions {
     const from = Math.max(yearStart, since);
     const length = yearEnd - yearStart;
     const { days, wageDays } = countedBetween(plan, from, Math.min(yearEnd, day));
-    years.push({ from, countedDays: days, length, amount: wageDays / 12 / length });
+    const meanWage = days && wageDays / days;
+    years.push({ from, countedDays: days, length, meanWage, amount: wageDays / 12 / length });
     yearStart = yearEnd;
   } while (yearStart <= day);
 

@@ -9,7 +9,7 @@ import { severanceOn } from './severance';
 export type Mark = Pick<Milestone, 'kind' | 'threshold'>;
 export type Crossing = Mark & { at: number };
 
-const MARKS: Mark[] = [
+export const MARKS: Mark[] = [
   { kind: 'anniversary', threshold: null },
   { kind: 'amount', threshold: 1_000_000 },
   { kind: 'amount', threshold: 10_000_000 },

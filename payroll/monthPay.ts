@@ -25,11 +25,12 @@ export function workedMs(share: PayShare, instant: number): number {
   return Math.max(Math.min(instant, share.end) - share.start, 0);
 }
 
-function earnedBy({ shares, start, end }: Omit<Period, 'total'>, instant: number): number {
-  return shares.reduce(
-    (sum, share) => sum + share.monthly * (workedMs(share, instant) / (end - start)),
-    0,
-  );
+export function earnedIn(share: PayShare, period: Omit<Period, 'total'>, instant: number): number {
+  return share.monthly * (workedMs(share, instant) / (period.end - period.start));
+}
+
+function earnedBy(period: Omit<Period, 'total'>, instant: number): number {
+  return period.shares.reduce((sum, share) => sum + earnedIn(share, period, instant), 0);
 }
 
 export function periodOn(plan: Plan, day: Day): Period {

@@ -18,7 +18,7 @@ export function countsAsService(pay: Pay): boolean {
   return pay.weeklyHours === null || pay.weeklyHours >= QUALIFYING_WEEKLY_HOURS;
 }
 
-function workingDayHours(weeklyHours: number): number {
+export function workingDayHours(weeklyHours: number): number {
   return (Math.min(weeklyHours, FULL_WEEK_HOURS) * FULL_DAY_HOURS) / FULL_WEEK_HOURS;
 }
 

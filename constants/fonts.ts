@@ -1,0 +1,31 @@
+import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
+import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
+import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
+import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
+import { Platform } from 'react-native';
+
+export const FONT_FILES = {
+  Nunito_400Regular,
+  Nunito_600SemiBold,
+  Nunito_700Bold,
+  SpaceMono_700Bold,
+};
+
+type Weight = '400' | '600' | '700';
+
+// Hangul comes from the system face. A browser needs its weight; a phone takes it from the file.
+function face(
+  family: keyof typeof FONT_FILES,
+  weight: Weight,
+): { fontFamily: string; fontWeight: Weight | 'normal' } {
+  return Platform.OS === 'web'
+    ? { fontFamily: `${family}, system-ui, sans-serif`, fontWeight: weight }
+    : { fontFamily: family, fontWeight: 'normal' };
+}
+
+export const FONTS = {
+  regular: face('Nunito_400Regular', '400'),
+  semibold: face('Nunito_600SemiBold', '600'),
+  bold: face('Nunito_700Bold', '700'),
+  mono: face('SpaceMono_700Bold', '700'),
+};

@@ -1,0 +1,13 @@
+export const GUTTER = 16;
+export const CARD_GAP = 12;
+export const CARD_PADDING = 20;
+export const RADIUS = { row: 12, card: 16, banner: 40 } as const;
+export const TOUCH_TARGET = 48;
+
+/** A window whose short side is under this is a phone. */
+export const PHONE_SHORT_SIDE = 600;
+/** From this width the drawer is permanent. */
+export const WIDE_WINDOW = 768;
+export const DRAWER_WIDTH = { sliding: 264, permanent: 184 } as const;
+export const TWO_COLUMNS_FROM = 540;
+export const MAX_WIDTH = { form: 560, page: 1040 } as const;

@@ -1,0 +1,8 @@
+import type { Notifier } from './types';
+
+/** A closed page cannot raise a notification without a push service. */
+export const notifier: Notifier = {
+  requestPermission: async () => 'unavailable',
+  schedule: async () => {},
+  cancel: async () => {},
+};

@@ -1,0 +1,7 @@
+import type { Widgets } from './types';
+
+export const widgets: Widgets = {
+  publish: async () => {},
+  clear: async () => {},
+  isInUse: async () => false,
+};

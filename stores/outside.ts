@@ -1,0 +1,34 @@
+import pLimit from 'p-limit';
+
+import { analytics } from '@/services/analytics';
+import { cancelMilestoneAlerts, resetMilestoneAlerts } from '@/services/notifier/milestoneAlerts';
+import { cards } from '@/services/sharing';
+import { widgets } from '@/services/widget';
+import { buildSnapshot } from '@/services/widget/snapshot';
+
+import { currentInstant } from './clock';
+import { useSaved } from './saved';
+
+const inTurn = pLimit(1);
+
+/** Brings the widgets and notifications in step with the data. A failure waits for the next call. */
+export function refreshOutside(): Promise<unknown> {
+  return inTurn(async () => {
+    const saved = useSaved.getState();
+    if (saved.status !== 'ready') return;
+    const now = currentInstant();
+    await Promise.allSettled([
+      widgets.publish(() => buildSnapshot(saved.data.profile, saved.plan, now)),
+      resetMilestoneAlerts(saved.data, saved.plan, now),
+    ]);
+  });
+}
+
+export function eraseOutside(): Promise<unknown> {
+  return inTurn(() => Promise.all([widgets.clear(), cancelMilestoneAlerts(), cards.clear()]));
+}
+
+export async function reportOpening(): Promise<void> {
+  analytics.track('app_opened');
+  if (await widgets.isInUse().catch(() => false)) analytics.track('widget_used');
+}

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+
+import { useAmounts } from '@/hooks/useAmounts';
+import { useNow } from '@/hooks/useFigures';
+import { type Line, valueAt } from '@/payroll/line';
+
+interface Props {
+  label: string;
+  line: Line;
+  children: ReactNode;
+}
+
+const SPOKEN_EVERY_SECONDS = 10;
+
+/** Stands in for ticking digits, which a screen reader would read again every second. */
+export function Spoken({ label, line, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { hidden, won } = useAmounts();
+  const now = useNow(SPOKEN_EVERY_SECONDS);
+  return (
+    <View
+      accessible
+      // A browser reads the label of an image, but not of plain text.
+      accessibilityRole={Platform.OS === 'web' ? 'image' : 'text'}
+      aria-label={`${label}, ${hidden ? t('unit.hidden') : won(valueAt(line, now))}`}
+    >
+      <View aria-hidden>{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/layouts/Card';
+import { Copy } from '@/components/layouts/Copy';
+import { GUTTER, RADIUS } from '@/constants/layout';
+
+interface Props {
+  legend: string;
+  /** For rows that bring their own padding. */
+  flush?: boolean;
+  children: ReactNode;
+}
+
+export function Group({ legend, flush, children }: Props): ReactElement {
+  return (
+    <View style={styles.group}>
+      <Copy role="heading" aria-level={2} variant="titleSmall" tone="primary" style={styles.legend}>
+        {legend}
+      </Copy>
+      <Card style={[styles.outline, flush && styles.flush]}>{children}</Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 6 },
+  legend: { paddingHorizontal: 4 },
+  outline: { padding: GUTTER, gap: GUTTER, borderRadius: RADIUS.row },
+  flush: { padding: 0, gap: 0, overflow: 'hidden' },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Caption, Copy } from '@/components/layouts/Copy';
+import { LedgerLine } from '@/components/layouts/LedgerLine';
+import { formatDifference, formatWon } from '@/format/amounts';
+import { formatDay } from '@/format/dates';
+import type { EntryPreview } from '@/hooks/useEntryForm';
+import type { Comparison } from '@/payroll/preview';
+
+import { Group } from './Group';
+
+function Compared(props: Comparison & { title: string; testID: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View testID={props.testID} style={styles.lines}>
+      <Copy variant="titleSmall">{props.title}</Copy>
+      <LedgerLine label={t('preview.before')} value={formatWon(props.before)} />
+      <LedgerLine label={t('preview.after')} value={formatWon(props.after)} />
+      <LedgerLine
+        label={t('preview.difference')}
+        value={formatDifference(props.difference)}
+        tone="primary"
+      />
+    </View>
+  );
+}
+
+export function PreviewCard({ reflected, today, note }: EntryPreview): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Group legend={t('preview.title')}>
+      {reflected.day > today.day && (
+        <Compared
+          testID="preview-reflected"
+          title={t('preview.reflected', { date: formatDay(reflected.day) })}
+          {...reflected}
+        />
+      )}
+      <Compared testID="preview-today" title={t('preview.today')} {...today} />
+      {note && <Caption>{t(`preview.${note}`)}</Caption>}
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({ lines: { gap: 4 } });

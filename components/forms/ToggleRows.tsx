@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Switch } from 'react-native';
+
+import { Glyph } from '@/components/layouts/Glyph';
+import { Inert } from '@/components/layouts/Inert';
+import { RowContent, type RowProps } from '@/components/lists/RowContent';
+import { RADIUS } from '@/constants/layout';
+import { usePalette } from '@/hooks/usePalette';
+
+import { Toggle } from './Toggle';
+
+interface Props extends RowProps {
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+export function SwitchRow({ value, onChange, ...row }: Props): ReactElement {
+  const { outline, primary, card } = usePalette();
+  // The browser's switch takes its thumb colour from a prop of its own when on.
+  const thumb = { thumbColor: card, activeThumbColor: card };
+  const picture = (
+    <Inert style={styles.picture}>
+      <Switch value={value} trackColor={{ false: outline, true: primary }} {...thumb} />
+    </Inert>
+  );
+  return (
+    <Toggle role="switch" checked={value} onPress={() => onChange(!value)} style={styles.row}>
+      <RowContent {...row} after={picture} />
+    </Toggle>
+  );
+}
+
+export function CheckRow({ value, onChange, ...row }: Props): ReactElement {
+  const { outline, primary } = usePalette();
+  const box = (
+    <Glyph
+      name={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
+      color={value ? primary : outline}
+    />
+  );
+  return (
+    <Toggle role="checkbox" checked={value} onPress={() => onChange(!value)} style={styles.row}>
+      <RowContent {...row} before={box} />
+    </Toggle>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderRadius: RADIUS.row },
+  picture: { pointerEvents: 'none' },
+});

@@ -1,0 +1,108 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { IconAction } from '@/components/layouts/Buttons';
+import { Caption, Copy } from '@/components/layouts/Copy';
+import { RADIUS } from '@/constants/layout';
+import { formatDay } from '@/format/dates';
+import { dayOf, partsOf } from '@/format/days';
+import { formatPay } from '@/format/pay';
+import { useAmounts } from '@/hooks/useAmounts';
+import type { HistoryRow } from '@/hooks/useHistory';
+import { usePalette } from '@/hooks/usePalette';
+import type { SalaryEntry } from '@/models/stored';
+import { monthlyAmount } from '@/payroll/wage';
+
+import { SwipeToDelete } from './SwipeToDelete';
+
+interface Props extends HistoryRow {
+  width: number;
+  onEdit(entry: SalaryEntry): void;
+  onDelete(entry: SalaryEntry): Promise<void>;
+}
+
+export const EntryRow = memo(function EntryRow({
+  entry,
+  tags,
+  width,
+  onEdit,
+  onDelete,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { won } = useAmounts();
+  const day = dayOf(entry.effectiveDate);
+  const deletable = !tags.includes('first');
+  const border = tags.includes('current')
+    ? { borderColor: palette.primary, borderWidth: 2 }
+    : { borderColor: palette.rule };
+
+  const card = (
+    <View
+      testID="history-row"
+      style={[styles.card, border, { width, backgroundColor: palette.card }]}
+    >
+      <TouchableRipple role="button" onPress={() => onEdit(entry)} style={styles.fill}>
+        <View style={styles.entry}>
+          <View style={[styles.date, { borderColor: palette.rule }]}>
+            <Caption maxFontSizeMultiplier={1.5}>{partsOf(day).year}</Caption>
+            <Copy variant="titleSmall" maxFontSizeMultiplier={1.5}>
+              {formatDay(day, 'shortMonthDay')}
+            </Copy>
+          </View>
+          <View style={styles.details}>
+            <Copy variant="titleMedium">{won(monthlyAmount(entry))}</Copy>
+            {entry.hourlyWage !== null && <Caption>{formatPay(entry, won)}</Caption>}
+            {tags.length > 0 && (
+              <View style={styles.tags}>
+                {tags.map((tag) => (
+                  <Copy
+                    key={tag}
+                    variant="labelMedium"
+                    tone="onSoft"
+                    style={[styles.tag, { backgroundColor: palette.soft }]}
+                  >
+                    {t(`history.${tag}`)}
+                  </Copy>
+                ))}
+              </View>
+            )}
+          </View>
+        </View>
+      </TouchableRipple>
+      {deletable && (
+        <IconAction
+          icon="trash-can-outline"
+          tone="quiet"
+          label={t('history.remove', { date: formatDay(day) })}
+          onPress={() => onDelete(entry)}
+        />
+      )}
+    </View>
+  );
+  return deletable ? <SwipeToDelete onDelete={() => onDelete(entry)}>{card}</SwipeToDelete> : card;
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderRadius: RADIUS.row,
+    overflow: 'hidden',
+  },
+  entry: { flexDirection: 'row', padding: 12, gap: 12 },
+  date: {
+    minWidth: 78,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRightWidth: 1,
+    paddingRight: 10,
+  },
+  details: { flex: 1, justifyContent: 'center', gap: 4 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  tag: { paddingHorizontal: 8, paddingVertical: 2, borderRadius: 8, overflow: 'hidden' },
+});

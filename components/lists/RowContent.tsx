@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Caption, Copy } from '@/components/layouts/Copy';
+import { Glyph, type GlyphName } from '@/components/layouts/Glyph';
+import { usePalette } from '@/hooks/usePalette';
+
+export interface RowProps {
+  icon?: GlyphName;
+  title: string;
+  caption?: string;
+}
+
+/** An icon, a title over a caption, and whatever stands before and after them. */
+export function RowContent(
+  props: RowProps & { before?: ReactNode; after?: ReactNode },
+): ReactElement {
+  const { icon, title, caption, before, after } = props;
+  const { primary } = usePalette();
+  return (
+    <View style={styles.row}>
+      {before}
+      {icon && <Glyph name={icon} color={primary} />}
+      <View style={styles.words}>
+        <Copy variant="labelLarge">{title}</Copy>
+        {caption !== undefined && <Caption>{caption}</Caption>}
+      </View>
+      {after}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 52,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,80 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CheckRow } from '@/components/forms/ToggleRows';
+import { ButtonRow, TextButton } from '@/components/layouts/Buttons';
+import { Copy } from '@/components/layouts/Copy';
+import { Notice } from '@/components/layouts/Notice';
+import { Scroller } from '@/components/layouts/Scroller';
+import { formatWon } from '@/format/amounts';
+import { formatDay } from '@/format/dates';
+import { dayAt } from '@/format/days';
+import { milestoneLines } from '@/format/milestones';
+import { useMotion } from '@/hooks/useAccessibility';
+import { useAmounts } from '@/hooks/useAmounts';
+import type { Milestone } from '@/models/stored';
+import { spanOn } from '@/payroll/plan';
+import { cards } from '@/services/sharing';
+import { useReady } from '@/stores/saved';
+
+import { Confetti } from './Confetti';
+import { MilestoneCard } from './MilestoneCard';
+import { Overlay } from './Overlay';
+
+interface Props {
+  milestones: Milestone[];
+  onClose(): void;
+}
+
+export function Celebration({ milestones, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const { hidden } = useAmounts();
+  const motion = useMotion();
+  const day = dayAt(Math.max(...milestones.map(({ reachedAt }) => Date.parse(reachedAt))));
+  const monthly = useReady(({ plan }) => spanOn(plan, day).monthly);
+  const card = useRef<View>(null);
+  const [withPay, setWithPay] = useState(false);
+  const [failed, setFailed] = useState(false);
+
+  function share(): void {
+    setFailed(false);
+    if (card.current) cards.share(card.current).catch(() => setFailed(true));
+  }
+
+  const buttons = (
+    <ButtonRow>
+      <TextButton label={t('action.close')} testID="close-celebration" onPress={onClose} />
+      <TextButton filled label={t('milestone.makeCard')} testID="make-card" onPress={share} />
+    </ButtonRow>
+  );
+  return (
+    <Overlay label={t('milestone.heading')} onClose={onClose}>
+      <View testID="celebration" style={styles.fill}>
+        <Scroller centred maxWidth={392} footer={buttons}>
+          <Copy
+            role="heading"
+            variant="headlineLarge"
+            maxFontSizeMultiplier={1.3}
+            style={[styles.heading, { marginTop: top }]}
+          >
+            {t('milestone.heading')}
+          </Copy>
+          {failed && <Notice role="alert" text={t('milestone.shareFailed')} />}
+          <MilestoneCard
+            ref={card}
+            lines={milestoneLines(milestones, hidden)}
+            date={formatDay(day)}
+            pay={withPay ? formatWon(monthly) : null}
+          />
+          <CheckRow title={t('milestone.includePay')} value={withPay} onChange={setWithPay} />
+        </Scroller>
+        {motion && <Confetti />}
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, heading: { textAlign: 'center' } });

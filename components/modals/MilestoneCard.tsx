@@ -1,0 +1,60 @@
+import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Copy } from '@/components/layouts/Copy';
+import { Glyph } from '@/components/layouts/Glyph';
+import { usePalette } from '@/hooks/usePalette';
+
+interface Props {
+  ref: Ref<View>;
+  lines: string[];
+  date: string;
+  /** Only when the user asked for it. */
+  pay: string | null;
+}
+
+/** The picture that is shared, exactly as it is shown. */
+export function MilestoneCard({ ref, lines, date, pay }: Props): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const accent = palette.dark ? 'severanceDigits' : 'onHero';
+  return (
+    <View ref={ref} collapsable={false} style={[styles.card, { backgroundColor: palette.hero }]}>
+      <View style={[styles.frame, { borderColor: palette.heroRule }]}>
+        <Glyph name="party-popper" color={palette[accent]} size={56} />
+        {lines.map((line) => (
+          <Copy
+            key={line}
+            variant="headlineSmall"
+            tone={accent}
+            maxFontSizeMultiplier={1.5}
+            style={styles.centred}
+          >
+            {line}
+          </Copy>
+        ))}
+        {pay !== null && (
+          <Copy variant="titleMedium" tone="onHero" style={styles.centred}>
+            {t('milestone.monthlyPay', { amount: pay })}
+          </Copy>
+        )}
+        <Copy tone="onHero" style={styles.centred}>{`${date} · ${t('appName')}`}</Copy>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { width: '100%', maxWidth: 360, alignSelf: 'center', padding: 12 },
+  frame: {
+    minHeight: 280,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 14,
+    padding: 20,
+    borderWidth: 1,
+    borderRadius: 12,
+  },
+  centred: { textAlign: 'center' },
+});

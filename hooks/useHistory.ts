@@ -1,0 +1,66 @@
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatDay } from '@/format/dates';
+import { dayOf } from '@/format/days';
+import type { SalaryEntry } from '@/models/stored';
+import { deleteEntry } from '@/stores/edits';
+import { confirm, toast } from '@/stores/prompts';
+import { useReady } from '@/stores/saved';
+
+import { useToday } from './useFigures';
+import { useGoTo } from './useGoTo';
+
+export interface HistoryRow {
+  entry: SalaryEntry;
+  tags: ('current' | 'scheduled' | 'first' | 'underHours')[];
+}
+
+interface History {
+  /** Newest first. */
+  rows: HistoryRow[];
+  /** Opens the form on an entry, or on a new one. */
+  open(entry?: SalaryEntry): void;
+  remove(entry: SalaryEntry): Promise<void>;
+}
+
+export function useHistory(): History {
+  const { t } = useTranslation();
+  const goTo = useGoTo();
+  const today = useToday();
+  const spans = useReady(({ plan }) => plan.spans);
+
+  const rows = useMemo(
+    () =>
+      spans
+        .map(({ entry, from, to, counts }, index): HistoryRow => {
+          const tags: HistoryRow['tags'] = [];
+          if (from > today) tags.push('scheduled');
+          else if (to > today) tags.push('current');
+          if (index === 0) tags.push('first');
+          if (!counts) tags.push('underHours');
+          return { entry, tags };
+        })
+        .reverse(),
+    [spans, today],
+  );
+
+  const open = useCallback(
+    (entry?: SalaryEntry) => goTo('Entry', { from: 'History', entryId: entry?.id }),
+    [goTo],
+  );
+
+  const remove = useCallback(
+    async (entry: SalaryEntry) => {
+      const confirmed = await confirm({
+        title: t('history.deleteTitle'),
+        body: t('history.deleteBody', { date: formatDay(dayOf(entry.effectiveDate)) }),
+        confirmLabel: t('action.delete'),
+      });
+      if (confirmed && (await deleteEntry(entry.id))) toast(t('history.deleted'));
+    },
+    [t],
+  );
+
+  return { rows, open, remove };
+}

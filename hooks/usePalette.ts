@@ -1,0 +1,8 @@
+import { useTheme } from 'react-native-paper';
+
+import type { AppTheme } from '@/constants/paperTheme';
+import type { Palette } from '@/constants/themes';
+
+export function usePalette(): Palette {
+  return useTheme<AppTheme>().palette;
+}

@@ -1,0 +1,35 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>%WEB_TITLE%</title>
+    <style id="expo-reset">
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        /* Korean breaks between words, and the bold fonts are bold already. */
+        word-break: keep-all;
+        font-synthesis: none;
+      }
+      #root {
+        display: flex;
+      }
+      /* Inside the control, where a rounded parent cannot clip it. */
+      :focus-visible {
+        outline-offset: -2px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Chagok needs JavaScript. 차곡을 사용하려면 자바스크립트를 켜 주세요.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

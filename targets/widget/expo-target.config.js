@@ -1,0 +1,12 @@
+const APP_GROUPS = 'com.apple.security.application-groups';
+
+/** @type {import('@bacons/apple-targets/app.plugin').ConfigFunction} */
+module.exports = (config) => ({
+  type: 'widget',
+  name: 'ChagokWidget',
+  displayName: config.name,
+  // Snapshot.swift finds the App Group by dropping this suffix.
+  bundleIdentifier: '.widget',
+  deploymentTarget: '17.0',
+  entitlements: { [APP_GROUPS]: config.ios.entitlements[APP_GROUPS] },
+});

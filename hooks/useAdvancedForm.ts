@@ -78,12 +78,14 @@ export function useAdvancedForm(): AdvancedForm {
     defaultValues: textOf(advancedSettings),
   });
   const pensionType = useWatch({ control: form.control, name: 'pensionType' });
-  const { errors } = form.formState;
+  const { errors, dirtyFields } = form.formState;
+  const touchedOrFaulty = (name: keyof Text): boolean => Boolean(dirtyFields[name] ?? errors[name]);
   return {
     ...useFormActions(form, 'Settings', saveAdvanced),
     form,
     hourly,
-    // A fault in the balance blocks saving, so it is shown under any pension type.
-    showsBalance: pensionType === 'DC' || Boolean(errors.dcBalance ?? errors.dcBalanceDate),
+    // A fault in the balance blocks saving, so it is never out of sight.
+    showsBalance:
+      pensionType === 'DC' || touchedOrFaulty('dcBalance') || touchedOrFaulty('dcBalanceDate'),
   };
 }

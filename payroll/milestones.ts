@@ -39,9 +39,9 @@ export function crossings(plan: Plan, records: Mark[], since: number, until: num
     if (state !== 'accruing') continue;
     const { start, end, from, to } = accrual.amount;
     for (const mark of waiting) {
-      const missing = Math.max(denoise((mark.threshold ?? 0) - from), 0);
-      const seconds =
-        missing && Math.ceil(denoise((missing / (to - from)) * ((end - start) / 1000)));
+      const missing = (mark.threshold ?? 0) - from;
+      const share = denoise(missing) > 0 ? missing / (to - from) : 0;
+      const seconds = Math.ceil(denoise((share * (end - start)) / 1000));
       const at = Math.max(start + seconds * 1000, since);
       if (at < end && at <= until) found.push({ ...mark, at });
     }

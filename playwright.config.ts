@@ -4,6 +4,7 @@ import { launchOptions } from './scripts/browser';
 
 export default defineConfig({
   testDir: 'e2e',
+  globalSetup: './e2e/support/serveBuilds.ts',
   fullyParallel: true,
   timeout: 120_000,
   expect: { timeout: 10_000 },

@@ -327,7 +327,7 @@ export const en = {
       'Amounts are before tax and insurance. Unpaid leave, absences, night and holiday premiums, investment returns and your company’s own rules are not counted. Your payslip and your employer’s calculation come first.',
     fonts: 'Fonts',
     fontsText:
-      'Nunito and Space Mono, under the SIL Open Font License 1.1. Material Design Icons, under the Apache License 2.0.',
+      'Nunito (© 2014 The Nunito Project Authors) and Space Mono (© 2016 The Space Mono Project Authors), under the SIL Open Font License 1.1. Material Design Icons (Pictogrammers), under the Apache License 2.0.',
   },
   milestone: {
     heading: 'Congratulations!',

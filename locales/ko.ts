@@ -321,7 +321,7 @@ export const ko: Strings = {
       '모든 금액은 세금과 4대 보험료를 떼기 전이에요. 무급 휴직, 결근, 야간·휴일 가산수당, 운용 수익, 회사별 규정은 반영하지 않아요. 실제 금액은 급여명세서와 회사의 계산을 확인해 주세요.',
     fonts: '글꼴',
     fontsText:
-      'Nunito와 Space Mono는 SIL Open Font License 1.1, Material Design Icons는 Apache License 2.0을 따라요.',
+      'Nunito(© 2014 The Nunito Project Authors)와 Space Mono(© 2016 The Space Mono Project Authors)는 SIL Open Font License 1.1, Material Design Icons(Pictogrammers)는 Apache License 2.0을 따라요.',
   },
   milestone: {
     heading: '축하해요!',

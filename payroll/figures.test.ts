@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { dateOf, dayAt, dayOf, midnight } from '@/format/days';
 import { life, SEEDED } from '@/testing/arbitraries';

@@ -1,0 +1,114 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform, StyleSheet } from 'react-native';
+
+import { analytics } from '@/services/analytics';
+import { useClock } from '@/stores/clock';
+import { byId, launch, openFromDrawer, press, setAppState, wait } from '@/testing/drive';
+import { phone } from '@/testing/phone';
+import { SALARIED } from '@/testing/samples';
+
+test('a Korean part-timer gets from an empty app to both counters and a widget snapshot', async () => {
+  phone.language = 'ko';
+  await launch();
+  await press(/시급/, 'radio');
+  await press('다음');
+  await press('입사일');
+  act(() =>
+    screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, new Date(2025, 0, 6, 0, 30)),
+  );
+  await press('다음');
+  fireEvent.changeText(byId('hourly-wage'), '1만 원');
+  fireEvent.changeText(byId('weekly-hours'), '20');
+  await press('다음');
+  await press('시작하기');
+
+  expect(byId('month-pay')).toHaveTextContent('185,023.04원');
+  expect(byId('severance-amount')).toHaveTextContent('2,041,770.18원');
+  expect(phone.snapshot).toMatchObject({
+    state: 'accruing',
+    severance: expect.closeTo(2_041_770.18, 1),
+  });
+});
+
+test('digits tick every second, and their spoken label every ten', async () => {
+  await launch(SALARIED);
+  await wait(9_000);
+  expect(byId('month-pay')).toHaveTextContent('₩532,268.14');
+  expect(screen.getByLabelText('Earned this month, ₩532,258')).toBeVisible();
+  await wait(1_000);
+  expect(screen.getByLabelText('Earned this month, ₩532,269')).toBeVisible();
+});
+
+test('nothing ticks in the background, and the return tells what grew', async () => {
+  await launch(SALARIED);
+  await setAppState('background');
+  const stoppedAt = useClock.getState().now;
+  await wait(3_600_000);
+  expect(useClock.getState().now).toBe(stoppedAt);
+  await setAppState('active');
+  expect(byId('since-last-check')).toHaveTextContent(/Pay \+₩4,032 · Severance \+₩335/);
+});
+
+test('opening reports widget use, and builds the snapshot only after the first numbers', async () => {
+  const track = jest.spyOn(analytics, 'track');
+  await launch(SALARIED);
+  expect([byId('month-pay') !== null, phone.snapshot]).toEqual([true, null]);
+  await wait(1_000);
+  expect(phone.snapshot.monthlyTotal).toBe(3_000_000);
+  expect(track.mock.calls).toEqual(expect.arrayContaining([['app_opened'], ['widget_used']]));
+});
+
+test('at the largest text size the counters keep the size that fits', async () => {
+  const digits = () => {
+    const { style, allowFontScaling } = byId('month-pay').props;
+    return [StyleSheet.flatten(style).fontSize, allowFontScaling];
+  };
+  await launch(SALARIED, [320, 568]);
+  const [size] = digits();
+  screen.unmount();
+  await launch(SALARIED, [320, 568, 3.57]);
+  expect(digits()).toEqual([size, false]);
+});
+
+test.each(['granted', 'denied', 'rejects'])(
+  'notification permission that is %s',
+  async (permission) => {
+    phone.permission = permission;
+    await launch(SALARIED);
+    await openFromDrawer('Settings');
+    expect(phone.calls).toEqual([]);
+    await press(/Milestone notifications/, 'switch');
+
+    const granted = permission === 'granted';
+    expect(phone.calls).toEqual(Platform.OS === 'android' ? ['channel', 'ask'] : ['ask']);
+    expect(screen.getByRole('switch', { name: /Milestone/, checked: granted })).toBeVisible();
+    expect(screen.queryByText(/Notifications are not allowed/) === null).toBe(granted);
+    expect(phone.notifications.size).toBe(granted ? 1 : 0);
+  },
+);
+
+test.each(['passbook', 'flip'])(
+  'in %s a milestone is celebrated without notifications, and shared as a file',
+  async (theme) => {
+    await launch({ entries: [{ from: '2025-01-06', monthly: 510_761 }], profile: { theme } });
+    await wait(33_000);
+    expect(byId('celebration')).toBeNull();
+    await wait(1_000);
+    await press('Make card');
+    expect(phone.shared).toEqual([...phone.files.keys()]);
+    expect(phone.shared).toHaveLength(1);
+  },
+);
+
+test('a failed write shows an error, keeps the value, and can be tried again', async () => {
+  await launch(SALARIED);
+  phone.writesLeft = 0;
+  await press('Hide amounts');
+  expect(byId('month-pay')).toHaveTextContent('•••••');
+  expect(screen.getByText(/Could not save/)).toBeVisible();
+  phone.writesLeft = Infinity;
+  await press('Try again');
+  expect(screen.queryByText(/Could not save/)).toBeNull();
+  expect(phone.storage.get('sst.profile')).toContain('"hideAmounts":true');
+});

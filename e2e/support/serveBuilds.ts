@@ -1,0 +1,31 @@
+import { execSync } from 'node:child_process';
+import { mkdirSync } from 'node:fs';
+import { resolve } from 'node:path';
+
+import { serveFolder } from '@/scripts/serve';
+
+const WITH_ANALYTICS = '.cache/web-with-analytics';
+
+/** Serves the release build, and a second one that has somewhere to send events. */
+export default async function serveBuilds() {
+  // Metro's cache, which keeps inlined settings, lives in the temporary folder.
+  const ownCache = resolve('.cache/metro-with-analytics');
+  mkdirSync(ownCache, { recursive: true });
+  execSync(`npm run expo -- export --platform web --output-dir ${WITH_ANALYTICS}`, {
+    env: {
+      ...process.env,
+      TMPDIR: ownCache,
+      TEMP: ownCache,
+      EXPO_PUBLIC_ANALYTICS_ENDPOINT: '/events',
+      EXPO_PUBLIC_ANALYTICS_RECIPIENT: 'Example Inc.',
+      EXPO_PUBLIC_ANALYTICS_CONTACT: 'privacy@example.com',
+      EXPO_PUBLIC_ANALYTICS_RETENTION_DAYS: '90',
+    },
+  });
+  const [release, analytics] = await Promise.all([
+    serveFolder('dist'),
+    serveFolder(WITH_ANALYTICS),
+  ]);
+  Object.assign(process.env, { RELEASE_URL: release.url, ANALYTICS_URL: analytics.url });
+  return () => [release, analytics].forEach((server) => server.close());
+}

@@ -3,7 +3,12 @@ import {
   type DrawerNavigationOptions,
   useDrawerStatus,
 } from '@react-navigation/drawer';
-import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  useNavigationState,
+} from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -32,7 +37,10 @@ const NO_DRAWER: DrawerNavigationOptions = {
   drawerStyle: { display: 'none' },
 };
 
-/** Only the screen in front is mounted: nothing ticks unseen, and a form always opens fresh. */
+/**
+ * Only the screen in front is mounted: nothing ticks unseen, and a form always opens fresh.
+ * The history also waits behind its form, to keep its place in a long list.
+ */
 function WhileInFront({
   name,
   children,
@@ -41,6 +49,10 @@ function WhileInFront({
   children: ReactNode;
 }): ReactElement | null {
   const focused = useIsFocused();
+  const waiting = useNavigationState(({ routes, index }) => {
+    const params = routes[index]?.params as Routes['Entry'] | undefined;
+    return name === 'History' && params?.from === name;
+  });
   const { wide } = useLayout();
   const covered = useDrawerStatus() === 'open' && !wide;
   useEffect(() => {
@@ -48,9 +60,9 @@ function WhileInFront({
     setOnHome(name === 'Home');
     analytics.track('screen_viewed', { screen: name });
   }, [focused, name]);
-  if (!focused) return null;
+  if (!focused && !waiting) return null;
   return (
-    <Inert when={covered} style={styles.fill}>
+    <Inert when={covered || !focused} style={styles.fill}>
       {children}
     </Inert>
   );

@@ -90,6 +90,16 @@ test('a full history scrolls to its end and refuses one more', async ({ app, pag
   }).toPass({ intervals: [50] });
 });
 
+test('the history keeps its place across an edit', async ({ app, page }) => {
+  await app.open({ sample: { entries: longHistory(40) } });
+  await page.clock.resume();
+  await app.go('History');
+  await app.row('₩2,125,000').click();
+  await app.fillPay({ monthly: 2_125_001 });
+  await app.save();
+  await expect(app.row('₩2,125,001')).toBeInViewport();
+});
+
 test('a half-typed date is never read as no date', async ({ app, page }) => {
   await app.open({ sample: { ...SALARIED, advanced: { interimSettlementDate: '2026-12-07' } } });
   await app.go('Settings');

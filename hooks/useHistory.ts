@@ -13,7 +13,8 @@ import { useGoTo } from './useGoTo';
 
 export interface HistoryRow {
   entry: SalaryEntry;
-  tags: ('current' | 'scheduled' | 'first' | 'underHours')[];
+  timing: 'past' | 'current' | 'scheduled';
+  first: boolean;
 }
 
 interface History {
@@ -33,14 +34,11 @@ export function useHistory(): History {
   const rows = useMemo(
     () =>
       spans
-        .map(({ entry, from, to, counts }, index): HistoryRow => {
-          const tags: HistoryRow['tags'] = [];
-          if (from > today) tags.push('scheduled');
-          else if (to > today) tags.push('current');
-          if (index === 0) tags.push('first');
-          if (!counts) tags.push('underHours');
-          return { entry, tags };
-        })
+        .map(({ entry, from, to }, index): HistoryRow => ({
+          entry,
+          timing: from > today ? 'scheduled' : to > today ? 'current' : 'past',
+          first: index === 0,
+        }))
         .reverse(),
     [spans, today],
   );

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, TouchableRipple } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 
 import { CARD_GAP, RADIUS, TOUCH_TARGET } from '@/constants/layout';
 import type { Tone } from '@/constants/themes';
 import { usePalette } from '@/hooks/usePalette';
 
 import { Copy } from './Copy';
-import type { GlyphName } from './Glyph';
+import { Glyph, type GlyphName } from './Glyph';
 
 interface Props {
   label: string;
@@ -46,14 +46,16 @@ export function TextButton(props: Props & { filled?: boolean }): ReactElement {
 export function IconAction(props: Props & { icon: GlyphName }): ReactElement {
   const { icon, label, onPress, tone = 'onBar', testID } = props;
   return (
-    <IconButton
-      icon={icon}
-      iconColor={usePalette()[tone]}
-      accessibilityLabel={label}
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={label}
       testID={testID}
       onPress={onPress}
       style={styles.icon}
-    />
+    >
+      <Glyph name={icon} color={usePalette()[tone]} />
+    </TouchableRipple>
   );
 }
 
@@ -73,6 +75,12 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.row,
   },
   label: { textAlign: 'center' },
-  icon: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2, margin: 0 },
+  icon: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: TOUCH_TARGET / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   row: { flexDirection: 'row', gap: CARD_GAP },
 });

@@ -13,7 +13,7 @@ import { useAmounts } from '@/hooks/useAmounts';
 import type { HistoryRow } from '@/hooks/useHistory';
 import { usePalette } from '@/hooks/usePalette';
 import type { SalaryEntry } from '@/models/stored';
-import { monthlyAmount } from '@/payroll/wage';
+import { countsAsService, monthlyAmount } from '@/payroll/wage';
 
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -25,7 +25,8 @@ interface Props extends HistoryRow {
 
 export const EntryRow = memo(function EntryRow({
   entry,
-  tags,
+  timing,
+  first,
   width,
   onEdit,
   onDelete,
@@ -34,10 +35,17 @@ export const EntryRow = memo(function EntryRow({
   const palette = usePalette();
   const { won } = useAmounts();
   const day = dayOf(entry.effectiveDate);
-  const deletable = !tags.includes('first');
-  const border = tags.includes('current')
-    ? { borderColor: palette.primary, borderWidth: 2 }
-    : { borderColor: palette.rule };
+  const tags = (
+    [
+      timing !== 'past' && timing,
+      first && 'first',
+      !countsAsService(entry) && 'underHours',
+    ] as const
+  ).filter((tag) => tag !== false);
+  const border =
+    timing === 'current'
+      ? { borderColor: palette.primary, borderWidth: 2 }
+      : { borderColor: palette.rule };
 
   const card = (
     <View
@@ -72,7 +80,7 @@ export const EntryRow = memo(function EntryRow({
           </View>
         </View>
       </TouchableRipple>
-      {deletable && (
+      {!first && (
         <IconAction
           icon="trash-can-outline"
           tone="quiet"
@@ -82,7 +90,7 @@ export const EntryRow = memo(function EntryRow({
       )}
     </View>
   );
-  return deletable ? <SwipeToDelete onDelete={() => onDelete(entry)}>{card}</SwipeToDelete> : card;
+  return !first ? <SwipeToDelete onDelete={() => onDelete(entry)}>{card}</SwipeToDelete> : card;
 });
 
 const styles = StyleSheet.create({

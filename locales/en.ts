@@ -330,7 +330,7 @@ export const en = {
       'Nunito (© 2014 The Nunito Project Authors) and Space Mono (© 2016 The Space Mono Project Authors), under the SIL Open Font License 1.1. Material Design Icons (Pictogrammers), under the Apache License 2.0.',
   },
   milestone: {
-    heading: 'Congratulations!',
+    heading: 'Well done!',
     anniversary: 'One full year: severance unlocked',
     amount: 'Severance passed {{amount}}',
     hiddenAmount: 'Severance passed a new goal',

@@ -15,9 +15,9 @@ interface Props extends RowProps {
 }
 
 export function SwitchRow({ value, onChange, ...row }: Props): ReactElement {
-  const { outline, primary, card } = usePalette();
+  const { outline, primary } = usePalette();
   // The browser's switch takes its thumb colour from a prop of its own when on.
-  const thumb = { thumbColor: card, activeThumbColor: card };
+  const thumb = { thumbColor: 'white', activeThumbColor: 'white' };
   const picture = (
     <Inert style={styles.picture}>
       <Switch value={value} trackColor={{ false: outline, true: primary }} {...thumb} />

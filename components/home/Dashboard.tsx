@@ -27,7 +27,7 @@ export function Dashboard(): ReactElement {
   const { hidden, toggleHidden } = useAmounts();
   const { wide, twoColumns, columnWidth } = useLayout();
   const { accrual, state } = figures.severance;
-  const column = [styles.column, twoColumns && styles.half];
+  const column = twoColumns && styles.half;
 
   const actions = (
     <>
@@ -49,15 +49,15 @@ export function Dashboard(): ReactElement {
     <Page title={t(wide ? 'screen.Home' : 'appName')} actions={actions} maxWidth={MAX_WIDTH.page}>
       {advancedReset && <Notice role="alert" text={t('storage.advancedReset')} />}
       {growth.length > 0 && <SinceLastCheck growth={growth} />}
-      <View style={[styles.column, twoColumns && styles.sideBySide]}>
+      <View style={[styles.cards, twoColumns && styles.sideBySide]}>
         <View style={column}>
           <PayCard figures={figures} span={spanOn(plan, figures.day)} width={columnWidth} />
         </View>
         <View style={column}>
           <SeveranceCard figures={figures} plan={plan} width={columnWidth} />
-          {plan.advanced.showTaxEstimate && state === 'accruing' && <TaxCard accrual={accrual} />}
         </View>
       </View>
+      {plan.advanced.showTaxEstimate && state === 'accruing' && <TaxCard accrual={accrual} />}
       <Breakdown figures={figures} plan={plan} />
       <Caption>{t('severance.disclaimer')}</Caption>
     </Page>
@@ -65,7 +65,7 @@ export function Dashboard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { gap: GUTTER },
+  cards: { gap: GUTTER },
   sideBySide: { flexDirection: 'row' },
   half: { flex: 1 },
 });

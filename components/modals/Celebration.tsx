@@ -1,6 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CheckRow } from '@/components/forms/ToggleRows';
@@ -8,6 +8,7 @@ import { ButtonRow, TextButton } from '@/components/layouts/Buttons';
 import { Copy } from '@/components/layouts/Copy';
 import { Notice } from '@/components/layouts/Notice';
 import { Scroller } from '@/components/layouts/Scroller';
+import { GUTTER, PHONE_SHORT_SIDE } from '@/constants/layout';
 import { formatWon } from '@/format/amounts';
 import { formatDay } from '@/format/dates';
 import { dayAt } from '@/format/days';
@@ -31,6 +32,9 @@ interface Props {
 export function Celebration({ milestones, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  // Over the desk clock, a phone has no room to stack the parts.
+  const short = width > height && height < PHONE_SHORT_SIDE;
   const { hidden } = useAmounts();
   const motion = useMotion();
   const day = dayAt(Math.max(...milestones.map(({ reachedAt }) => Date.parse(reachedAt))));
@@ -53,23 +57,30 @@ export function Celebration({ milestones, onClose }: Props): ReactElement {
   return (
     <Overlay label={t('milestone.heading')} onClose={onClose}>
       <View testID="celebration" style={styles.fill}>
-        <Scroller centred maxWidth={392} footer={buttons}>
-          <Copy
-            role="heading"
-            variant="headlineLarge"
-            maxFontSizeMultiplier={1.3}
-            style={[styles.heading, { marginTop: top }]}
-          >
-            {t('milestone.heading')}
-          </Copy>
-          {failed && <Notice role="alert" text={t('milestone.shareFailed')} />}
-          <MilestoneCard
-            ref={card}
-            lines={milestoneLines(milestones, hidden)}
-            date={formatDay(day)}
-            pay={withPay ? formatWon(monthly) : null}
-          />
-          <CheckRow title={t('milestone.includePay')} value={withPay} onChange={setWithPay} />
+        <Scroller centred maxWidth={short ? 760 : 392} footer={buttons}>
+          <View style={[styles.parts, short && styles.sideBySide, { marginTop: top }]}>
+            <View style={short && styles.wider}>
+              <MilestoneCard
+                ref={card}
+                compact={short}
+                lines={milestoneLines(milestones, hidden)}
+                date={formatDay(day)}
+                pay={withPay ? formatWon(monthly) : null}
+              />
+            </View>
+            <View style={[styles.parts, short && styles.fill]}>
+              <Copy
+                role="heading"
+                variant="headlineLarge"
+                maxFontSizeMultiplier={1.3}
+                style={styles.heading}
+              >
+                {t('milestone.heading')}
+              </Copy>
+              <CheckRow title={t('milestone.includePay')} value={withPay} onChange={setWithPay} />
+              {failed && <Notice role="alert" text={t('milestone.shareFailed')} />}
+            </View>
+          </View>
         </Scroller>
         {motion && <Confetti />}
       </View>
@@ -77,4 +88,10 @@ export function Celebration({ milestones, onClose }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, heading: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  wider: { flex: 1.3 },
+  parts: { gap: GUTTER },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  heading: { textAlign: 'center' },
+});

@@ -8,6 +8,7 @@ import { usePalette } from '@/hooks/usePalette';
 
 interface Props {
   ref: Ref<View>;
+  compact: boolean;
   lines: string[];
   date: string;
   /** Only when the user asked for it. */
@@ -15,18 +16,18 @@ interface Props {
 }
 
 /** The picture that is shared, exactly as it is shown. */
-export function MilestoneCard({ ref, lines, date, pay }: Props): ReactElement {
+export function MilestoneCard({ ref, compact, lines, date, pay }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const accent = palette.dark ? 'severanceDigits' : 'onHero';
   return (
     <View ref={ref} collapsable={false} style={[styles.card, { backgroundColor: palette.hero }]}>
-      <View style={[styles.frame, { borderColor: palette.heroRule }]}>
-        <Glyph name="party-popper" color={palette[accent]} size={56} />
+      <View style={[styles.frame, compact && styles.compact, { borderColor: palette.heroRule }]}>
+        <Glyph name="party-popper" color={palette[accent]} size={compact ? 40 : 56} />
         {lines.map((line) => (
           <Copy
             key={line}
-            variant="headlineSmall"
+            variant={compact ? 'titleLarge' : 'headlineSmall'}
             tone={accent}
             maxFontSizeMultiplier={1.5}
             style={styles.centred}
@@ -46,7 +47,7 @@ export function MilestoneCard({ ref, lines, date, pay }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { width: '100%', maxWidth: 360, alignSelf: 'center', padding: 12 },
+  card: { padding: 12 },
   frame: {
     minHeight: 280,
     alignItems: 'center',
@@ -56,5 +57,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: 12,
   },
+  compact: { minHeight: 0, gap: 6, padding: 12 },
   centred: { textAlign: 'center' },
 });

@@ -1,9 +1,10 @@
-import { at, planOf } from '@/testing/samples';
+import { at, hourly, planOf } from '@/testing/samples';
 
 import { afterEdit, afterWaiting, crossings } from './milestones';
 
 const newId = () => 'id';
 const paid = (monthly, from = '2025-01-06') => planOf({ entries: [{ from, monthly }] });
+const partTime = (...steps) => planOf(hourly(...steps));
 const summary = (records) =>
   records.map(({ threshold, silent }) => `${threshold ?? 'year'} ${silent ? 'silent' : 'earned'}`);
 const wait = (plan, records, since, now) =>
@@ -50,15 +51,19 @@ test('one that was earned is never armed again', () => {
 });
 
 test('coming back from under 15 hours does not celebrate the same year again', () => {
-  const hours = [
-    ['2025-01-06', 20],
-    ['2027-01-06', 14],
-    ['2027-02-01', 20],
-  ];
-  const plan = planOf({ entries: hours.map(([from, hours]) => ({ from, wage: 10_000, hours })) });
+  const plan = partTime(['2025-01-06', 20], ['2027-01-06', 14], ['2027-02-01', 20]);
   const records = afterEdit(plan, [], at(NOON), newId);
   expect(summary(wait(plan, records, NOON, '2027-03-01'))).toEqual([
     'year silent',
     '1000000 silent',
+  ]);
+});
+
+test('a year that ends as a pause begins is celebrated on the return, however often the app opens', () => {
+  const plan = partTime(['2026-01-06', 20], ['2027-01-06', 14], ['2027-02-01', 20]);
+  const duringThePause = wait(plan, [], NOON, '2027-01-20');
+  expect(duringThePause).toEqual([]);
+  expect(wait(plan, duringThePause, '2027-01-20', '2027-02-02')).toMatchObject([
+    { kind: 'anniversary', celebrated: false, reachedAt: '2027-01-31T15:00:00.000Z' },
   ]);
 });

@@ -19,11 +19,13 @@ function unrecorded(records: Mark[]): Mark[] {
   return MARKS.filter((mark) => !records.some(({ threshold }) => threshold === mark.threshold));
 }
 
-/** Service kept through a stretch under 15 hours is still behind the user. */
+/** During a stretch under 15 hours, marks stand as they did when the counter stopped. */
 function isBehind(plan: Plan, mark: Mark, instant: number): boolean {
-  const { state, accrual } = severanceOn(plan, dayAt(instant));
-  if (!accrual || state === 'locked') return false;
-  return denoise(valueAt(accrual.amount, instant)) >= (mark.threshold ?? 0);
+  const today = dayAt(instant);
+  const counting = plan.spans.findLast(({ counts, from }) => counts && from <= today);
+  if (!counting) return false;
+  const { state, accrual } = severanceOn(plan, Math.min(today, counting.to - 1));
+  return state === 'accruing' && denoise(valueAt(accrual.amount, instant)) >= (mark.threshold ?? 0);
 }
 
 /**

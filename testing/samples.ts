@@ -27,6 +27,11 @@ export const NOON = '2027-01-06T03:00:00.000Z';
 
 export const SALARIED: Sample = { entries: [{ from: '2025-01-06', monthly: 3_000_000 }] };
 
+/** 10,000 won an hour, with the weekly hours from each date. */
+export function hourly(...steps: [from: string, hours: number][]): Sample {
+  return { entries: steps.map(([from, hours]) => ({ from, wage: 10_000, hours })) };
+}
+
 /** A local date, or a local date and time. */
 export function at(local: string): number {
   return new Date(local.length === 10 ? `${local}T00:00:00` : local).getTime();

@@ -54,14 +54,21 @@ test.each([
     '1만1만',
     '1만20000',
     '1억5천',
+    '1억 2,000',
   ].map((text) => [text, /whole won/]),
   ['3,5', /commas/],
   ['3,000,00', /commas/],
   ['  ', /Enter an amount/],
   ['0', /at least ₩1/],
   ['1000000001', /at most ₩1,000,000,000/],
-  ['9'.repeat(400), /at most ₩1,000,000,000/],
 ])('%j is refused', (text, cause) => expect(outcome(fields.wage, text)).toMatch(cause));
+
+// A pattern that backtracks would take minutes over this.
+test('a million pasted digits are refused', () => {
+  const pasted = '9'.repeat(1_000_000);
+  expect(outcome(fields.wage, `${pasted}원`)).toMatch(/at most ₩1,000,000,000/);
+  expect(outcome(fields.weeklyHours, `${pasted}x`)).toMatch(/1 to 80/);
+});
 
 test('whatever the app writes, it reads back', () =>
   fc.assert(

@@ -17,20 +17,22 @@ function readGroup(text: string): number {
     ceiling = DIGIT_UNITS[unit!]!;
     sum += Number(digit || 1) * ceiling;
   }
-  const rest = Number(text.replace(/.*[천백십]/, ''));
+  const rest = Number(text.replace(/^.*[천백십]/, ''));
   return rest < ceiling || ceiling === Infinity ? sum + rest : NaN;
 }
 
 /** Whole won as people type it: `3,000,000원`, `₩3000000`, `300만`. NaN for anything else. */
 export function readWon(text: string): number {
+  const typed = tidy(text);
   // Korean keyboards type a backslash on the ₩ key.
-  const bare = tidy(text).replace(/^[₩\\]|[₩원]$|,/g, '');
+  const bare = typed.replace(/^[₩\\]|[₩원]$|,/g, '');
   const groups = /^(?:([^억만]+)억)?(?:([^억만]*)만)?([^억만]*)$/.exec(bare);
   if (!groups || bare === '') return NaN;
 
   const [, eok, man, ones = ''] = groups;
-  // `1억 5천` means 150,000,000 in speech and 100,005,000 on paper.
-  if (eok !== undefined && man === undefined && /[천백십]/.test(ones)) return NaN;
+  // `1억 5천` and `1억 5000` mean 150,000,000 in speech. Only `1억 5,000원` is plainly 100,005,000.
+  const mayOmitMan = eok !== undefined && man === undefined && ones !== '';
+  if (mayOmitMan && !/억[\d,]+원$/.test(typed)) return NaN;
   const high = readGroup(eok ?? '0');
   const middle = man === '' ? 1 : readGroup(man ?? '0');
   const low = readGroup(ones);

@@ -6,7 +6,7 @@ import { analytics } from '@/services/analytics';
 import { useClock } from '@/stores/clock';
 import { byId, launch, openFromDrawer, press, setAppState, wait } from '@/testing/drive';
 import { phone } from '@/testing/phone';
-import { SALARIED } from '@/testing/samples';
+import { at, SALARIED } from '@/testing/samples';
 
 test('a Korean part-timer gets from an empty app to both counters and a widget snapshot', async () => {
   phone.language = 'ko';
@@ -49,6 +49,21 @@ test('nothing ticks in the background, and the return tells what grew', async ()
   await setAppState('active');
   expect(byId('since-last-check')).toHaveTextContent(/Pay \+₩4,032 · Severance \+₩335/);
 });
+
+test.each(['2027-02-01', '2027-01-06T09:00:00'])(
+  'what grew is no longer told once the clock reads %s',
+  async (later) => {
+    await launch(SALARIED);
+    await setAppState('background');
+    await wait(60_000);
+    await setAppState('active');
+    await wait(5_000);
+    expect(byId('since-last-check')).not.toBeNull();
+    jest.setSystemTime(at(later));
+    await wait(1_000);
+    expect(byId('since-last-check')).toBeNull();
+  },
+);
 
 test('opening reports widget use, and builds the snapshot only after the first numbers', async () => {
   const track = jest.spyOn(analytics, 'track');

@@ -131,10 +131,13 @@ export async function check(moment: 'opening' | 'leaving'): Promise<void> {
 }
 
 /** Runs on every tick, so it does nothing until a milestone or a midnight is due. */
-export function watchMilestones(now: number): void {
+export function followClock(now: number): void {
   if (now >= watched.since && now < watched.until) return;
   const state = ready();
-  if (state) void commit(caughtUp(state, now), now);
+  if (!state) return;
+  // What grew was news at opening. On another day, or with the clock set back, it would mislead.
+  const stillNews = now >= watched.since && dayAt(now) === dayAt(watched.since);
+  void commit({ ...caughtUp(state, now), growth: stillNews ? state.growth : [] }, now);
 }
 
 export function eraseAll(): Promise<boolean> {

@@ -3,7 +3,7 @@ import { followSystemLanguage } from '@/services/language';
 import { watchOtherWindows } from '@/services/storage/otherWindows';
 
 import { startClock, useClock, useInFront } from './clock';
-import { check, load, watchMilestones } from './ledger';
+import { check, followClock, load } from './ledger';
 import { refreshOutside, reportOpening } from './outside';
 
 // The widgets' snapshot waits until the first numbers are on screen.
@@ -34,7 +34,7 @@ export function startApp(): () => void {
   followSystemLanguage();
   const stops = [
     startClock(),
-    useClock.subscribe(({ now }) => watchMilestones(now)),
+    useClock.subscribe(({ now }) => followClock(now)),
     useInFront.subscribe((inFront) => (inFront ? open() : leave())),
     watchOtherWindows(load),
     () => clearTimeout(outsideTimer),

@@ -17,7 +17,7 @@ import { STEPS, useOnboarding } from '@/hooks/useOnboarding';
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
-  const { form, step, today, next, back } = useOnboarding();
+  const { form, step, minimumWageDay, next, back } = useOnboarding();
   useBackKey(back);
   const number = STEPS.indexOf(step) + 1;
   const position = t('onboarding.step', { step: number, steps: STEPS.length });
@@ -52,7 +52,7 @@ export function OnboardingScreen(): ReactElement {
           )}
           {step === 'amount' && (
             <>
-              <PayAmountFields day={today} onSubmit={next} />
+              <PayAmountFields day={minimumWageDay} onSubmit={next} />
               <Caption>{t('onboarding.amountHelp')}</Caption>
             </>
           )}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
 
-import type { Day } from '@/format/days';
+import { type Day, dayOf } from '@/format/days';
 import * as fields from '@/format/fields';
 import { payFields, payText, type PayText } from '@/format/pay';
 import type { ConsentBoxes } from '@/models/stored';
@@ -22,7 +22,7 @@ interface Answers {
 interface Onboarding {
   form: UseFormReturn<Answers, unknown, unknown>;
   step: (typeof STEPS)[number];
-  today: Day;
+  minimumWageDay: Day;
   next(): void;
   back: (() => void) | null;
 }
@@ -64,5 +64,7 @@ export function useOnboarding(): Onboarding {
     await onboard(answers.pay, answers.startDate, form.getValues('consent'));
   }
 
-  return { form, step, today, next, back: index > 0 ? () => move(index - 1) : null };
+  const starts = fields.read(startDate, form.getValues('startDate'));
+  const minimumWageDay = starts ? Math.max(dayOf(starts), today) : today;
+  return { form, step, minimumWageDay, next, back: index > 0 ? () => move(index - 1) : null };
 }

@@ -18,7 +18,7 @@ export function EntryScreen({
   route: { params },
 }: DrawerScreenProps<Routes, 'Entry'>): ReactElement {
   const { t } = useTranslation();
-  const { form, scope, shownDay, minimumWageDay, preview, save, cancel } = useEntryForm(params);
+  const { form, scope, shownDay, minimumWageDay, previewOf, save, cancel } = useEntryForm(params);
   const date = formatDay(shownDay);
   const asksScope = params.from === 'Settings';
   const scopes = (['fromDate', 'correction'] as const).map((value) => ({
@@ -46,8 +46,8 @@ export function EntryScreen({
           <PayTypeField />
           <PayAmountFields day={minimumWageDay} />
         </Group>
+        <PreviewCard previewOf={previewOf} />
       </FormProvider>
-      {preview && <PreviewCard {...preview} />}
     </FormPage>
   );
 }

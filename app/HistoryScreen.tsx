@@ -29,7 +29,7 @@ export function HistoryScreen(): ReactElement {
         role="main"
         data={rows}
         keyExtractor={({ entry }) => entry.id}
-        windowSize={3}
+        windowSize={2}
         contentContainerStyle={[
           styles.list,
           { width: listWidth, paddingBottom: bottom + CLEAR_OF_BUTTON },

@@ -6,7 +6,7 @@ import * as v from 'valibot';
 import * as fields from '@/format/fields';
 import { withStartDate } from '@/payroll/history';
 import { saveEmployment } from '@/stores/edits';
-import { confirm } from '@/stores/prompts';
+import type { Question } from '@/stores/prompts';
 import { useReady } from '@/stores/saved';
 
 import { useToday } from './useFigures';
@@ -33,24 +33,29 @@ export function useEmploymentForm(): FormActions & { form: Form } {
     },
   });
 
-  function lossesFrom(startDate: string): string[] {
+  function askAboutLosses({ startDate }: { startDate: string }): Question | null {
     const { salaryEntries, advancedSettings: after } = withStartDate(data, startDate);
     const before = data.advancedSettings;
     const entries = data.salaryEntries.length - salaryEntries.length;
-    return [
+    const losses = [
       entries > 0 && t('employment.dropsEntries', { entries }),
       before.interimSettlementDate !== after.interimSettlementDate &&
         t('employment.dropsSettlement'),
       before.dcBalanceDate !== after.dcBalanceDate && t('employment.dropsBalance'),
-    ].filter((loss) => loss !== false);
+    ].filter(Boolean);
+    if (losses.length === 0) return null;
+    return {
+      title: t('employment.moveTitle'),
+      body: losses.join('\n'),
+      confirmLabel: t('employment.move'),
+    };
   }
 
-  const actions = useFormActions(form, 'Settings', async ({ startDate, periodStartDay }) => {
-    const body = lossesFrom(startDate).join('\n');
-    const question = { title: t('employment.moveTitle'), body, confirmLabel: t('employment.move') };
-    return body && !(await confirm(question))
-      ? 'declined'
-      : saveEmployment(startDate, periodStartDay);
-  });
+  const actions = useFormActions(
+    form,
+    'Settings',
+    ({ startDate, periodStartDay }) => saveEmployment(startDate, periodStartDay),
+    askAboutLosses,
+  );
   return { ...actions, form };
 }

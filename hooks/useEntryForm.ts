@@ -16,29 +16,30 @@ import { type Preview, previewChange } from '@/payroll/preview';
 import { countsAsService, payTypeOf } from '@/payroll/wage';
 import { currentInstant } from '@/stores/clock';
 import { newEntry, saveEntry } from '@/stores/edits';
-import { confirm } from '@/stores/prompts';
+import type { Question } from '@/stores/prompts';
 import { useReady } from '@/stores/saved';
 
 import { useToday } from './useFigures';
 import { type FormActions, useFormActions } from './useFormActions';
 
-interface Text {
+export interface EntryText {
   /** A correction keeps its entry's date. */
   scope: 'fromDate' | 'correction';
   effectiveDate: string;
   pay: PayText;
 }
-type Values = Omit<Text, 'pay'> & { pay: Pay };
+type Values = Omit<EntryText, 'pay'> & { pay: Pay };
 
 export type EntryPreview = Preview & { note: 'underHours' | 'unchanged' | 'unchangedDc' | null };
 
 interface EntryForm extends FormActions {
-  form: UseFormReturn<Text, unknown, Values>;
-  scope: Text['scope'];
+  form: UseFormReturn<EntryText, unknown, Values>;
+  scope: EntryText['scope'];
   /** The date of the entry that the form opened on. */
   shownDay: Day;
   minimumWageDay: Day;
-  preview: EntryPreview | null;
+  /** Null while the text is not a valid entry. */
+  previewOf(text: EntryText): EntryPreview | null;
 }
 
 export function useEntryForm({ from, entryId }: Routes['Entry']): EntryForm {
@@ -55,20 +56,18 @@ export function useEntryForm({ from, entryId }: Routes['Entry']): EntryForm {
     edited !== undefined ||
     entries.length < MAX_ENTRIES ||
     entries.some((entry) => entry.effectiveDate === date);
-  const schema: v.GenericSchema<Text, Values> = v.variant('scope', [
+  const dateField = fields.effectiveDate(data.profile.startDate, today);
+  const schema: v.GenericSchema<EntryText, Values> = v.variant('scope', [
     v.object({ scope: v.literal('correction'), effectiveDate: v.string(), pay: payFields }),
     v.object({
       scope: v.literal('fromDate'),
-      effectiveDate: v.pipe(
-        fields.effectiveDate(data.profile.startDate, today),
-        v.check(hasRoom, fields.message('historyFull')),
-      ),
+      effectiveDate: v.pipe(dateField, v.check(hasRoom, fields.message('historyFull'))),
       pay: payFields,
     }),
   ]);
 
   const corrects = edited ? edited === entries[0] : from === 'Settings' && shownDay >= today;
-  const form = useForm<Text, unknown, Values>({
+  const form = useForm<EntryText, unknown, Values>({
     resolver: valibotResolver(schema),
     defaultValues: {
       scope: corrects ? 'correction' : 'fromDate',
@@ -82,7 +81,10 @@ export function useEntryForm({ from, entryId }: Routes['Entry']): EntryForm {
     return edited ? { ...edited, ...pay, effectiveDate } : newEntry(pay, effectiveDate);
   }
 
-  function previewOf(entry: SalaryEntry): EntryPreview {
+  function previewOf(text: EntryText): EntryPreview | null {
+    const values = fields.read(schema, text);
+    if (!values) return null;
+    const entry = entryFrom(values);
     const changed = buildPlan({ ...data, salaryEntries: withEntry(entries, entry) });
     const effective = Math.max(dayOf(entry.effectiveDate), edited ? shownDay : -Infinity);
     const preview = previewChange(plan, changed, effective, currentInstant());
@@ -93,34 +95,29 @@ export function useEntryForm({ from, entryId }: Routes['Entry']): EntryForm {
     return { ...preview, note: lags ? why : null };
   }
 
-  const actions = useFormActions(form, from, async (values) => {
-    const entry = entryFrom(values);
-    const replaces = entries.some(
-      ({ id, effectiveDate }) => effectiveDate === entry.effectiveDate && id !== entry.id,
-    );
-    const question = {
+  function askToReplace(values: Values): Question | null {
+    const { id, effectiveDate } = entryFrom(values);
+    const taken = entries.some((other) => other.effectiveDate === effectiveDate && other.id !== id);
+    if (!taken) return null;
+    return {
       title: t('history.replaceTitle'),
-      body: t('history.replaceBody', { date: formatDay(dayOf(entry.effectiveDate)) }),
+      body: t('history.replaceBody', { date: formatDay(dayOf(effectiveDate)) }),
       confirmLabel: t('history.replace'),
     };
-    return replaces && !(await confirm(question)) ? 'declined' : saveEntry(entry);
-  });
-
-  const text = useWatch({ control: form.control }) as Text;
-  const values = fields.read(schema, text);
-  const draft = values && entryFrom(values);
-  return {
-    ...actions,
-    form,
-    scope: text.scope,
-    shownDay,
-    minimumWageDay: draft ? lastDayInForce(draft) : today,
-    preview: draft && previewOf(draft),
-  };
-
-  /** Old pay is held against the minimum wage of its own time, and pay still in force against today's. */
-  function lastDayInForce(entry: SalaryEntry): Day {
-    const day = dayOf(entry.effectiveDate);
-    return spanOn(plan, day).to > today ? Math.max(day, today) : day;
   }
+
+  const actions = useFormActions(
+    form,
+    from,
+    (values) => saveEntry(entryFrom(values)),
+    askToReplace,
+  );
+
+  // Typing an amount draws only its field and the preview again, so the pay is not watched here.
+  const [scope, dateText] = useWatch({ control: form.control, name: ['scope', 'effectiveDate'] });
+  const chosen = scope === 'fromDate' ? fields.read(dateField, dateText) : null;
+  const startsOn = chosen ? dayOf(chosen) : shownDay;
+  // Old pay is held against the minimum wage of its own time, and pay still in force against today's.
+  const minimumWageDay = spanOn(plan, startsOn).to > today ? Math.max(startsOn, today) : startsOn;
+  return { ...actions, form, scope, shownDay, minimumWageDay, previewOf };
 }

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { confirm, toast } from '@/stores/prompts';
+import { confirm, type Question, toast } from '@/stores/prompts';
 
 import { useGoTo } from './useGoTo';
 
@@ -12,18 +12,18 @@ export interface FormActions {
 }
 
 /**
- * Save and Cancel for a form. `submit` resolves to whether the change reached storage,
- * or to 'declined' when the user said no to a question, which keeps the form open.
+ * Save and Cancel for a form. `submit` resolves to whether the change reached storage.
+ * Where `questionFor` has something to ask first, a no keeps the form open.
  */
 export function useFormActions<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   parent: 'History' | 'Settings',
-  submit: (values: Output) => Promise<boolean | 'declined'>,
+  submit: (values: Output) => Promise<boolean>,
+  questionFor?: (values: Output) => Question | null,
 ): FormActions {
   const { t } = useTranslation();
   const goTo = useGoTo();
-  const { isDirty } = form.formState;
-  // A second tap must not submit again while storage answers the first.
+  // A second tap must not submit again before the form has closed.
   const saving = useRef(false);
 
   return {
@@ -31,10 +31,12 @@ export function useFormActions<Input extends FieldValues, Output>(
       if (saving.current) return;
       saving.current = true;
       await form.handleSubmit(async (values) => {
-        const outcome = await submit(values);
-        if (outcome === 'declined') return;
-        if (outcome) toast(t('storage.saved'));
+        const question = questionFor?.(values);
+        if (question && !(await confirm(question))) return;
+        // The change is in memory at once, and the next screen tells of a failed write.
+        const stored = submit(values);
         goTo(parent);
+        if (await stored) toast(t('storage.saved'));
       })();
       saving.current = false;
     },
@@ -44,7 +46,10 @@ export function useFormActions<Input extends FieldValues, Output>(
         body: t('discard.body'),
         confirmLabel: t('discard.confirm'),
       };
-      if (!isDirty || (await confirm(question))) goTo(parent);
+      // Reading `isDirty` would draw the whole form again on the first key.
+      const untouched =
+        JSON.stringify(form.getValues()) === JSON.stringify(form.formState.defaultValues);
+      if (untouched || (await confirm(question))) goTo(parent);
     },
   };
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,10 +7,14 @@ import { Caption, Copy } from '@/components/layouts/Copy';
 import { LedgerLine } from '@/components/layouts/LedgerLine';
 import { formatDifference, formatWon } from '@/format/amounts';
 import { formatDay } from '@/format/dates';
-import type { EntryPreview } from '@/hooks/useEntryForm';
+import type { EntryPreview, EntryText } from '@/hooks/useEntryForm';
 import type { Comparison } from '@/payroll/preview';
 
 import { Group } from './Group';
+
+interface Props {
+  previewOf(text: EntryText): EntryPreview | null;
+}
 
 function Compared(props: Comparison & { title: string; testID: string }): ReactElement {
   const { t } = useTranslation();
@@ -27,8 +32,11 @@ function Compared(props: Comparison & { title: string; testID: string }): ReactE
   );
 }
 
-export function PreviewCard({ reflected, today, note }: EntryPreview): ReactElement {
+export function PreviewCard({ previewOf }: Props): ReactElement | null {
   const { t } = useTranslation();
+  const preview = previewOf(useWatch() as EntryText);
+  if (!preview) return null;
+  const { reflected, today, note } = preview;
   return (
     <Group legend={t('preview.title')}>
       {reflected.day > today.day && (

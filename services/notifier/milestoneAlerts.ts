@@ -1,4 +1,4 @@
-import { setHours } from 'date-fns';
+import { setHours } from 'date-fns/setHours';
 
 import { dayAt, midnight } from '@/format/days';
 import { milestoneLines } from '@/format/milestones';

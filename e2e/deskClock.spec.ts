@@ -43,12 +43,18 @@ test('a browser without either API still gets a working clock', async ({ app, pa
   await expect(app.id('desk-month-pay')).toHaveText('₩532,259.18');
 });
 
-test('controls fade and return on a tap, and the face drifts', async ({ app, page }) => {
+test('controls fade and return on a tap, and the face moves only by its drift', async ({
+  app,
+  page,
+}) => {
   await app.open({ sample: SALARIED });
-  const before = await app.id('desk-exit').boundingBox();
-  await page.clock.runFor(60_000);
+  const place = () => page.getByRole('progressbar').first().boundingBox();
+  const before = await place();
+  await page.clock.runFor(10_000);
   await expect(app.id('desk-controls')).toHaveCSS('opacity', '0');
-  expect(await app.id('desk-exit').boundingBox()).not.toEqual(before);
+  expect(await place()).toEqual(before);
+  await page.clock.runFor(50_000);
+  await expect.poll(place).not.toEqual(before);
   await page.mouse.click(100, 200);
   await page.getByRole('switch', { name: 'Hide amounts' }).click();
   expect(await app.id('desk-clock').ariaSnapshot()).not.toMatch(/₩/);

@@ -64,6 +64,7 @@ test('an incoming hire whose start date moves', async ({ app, page }) => {
   await app.button('바꾸기').click();
   await app.go('Home');
   await expect(app.id('prehire-countdown')).toHaveText('D-54');
+  await expect(page.getByText('2028년 3월 1일')).toBeVisible();
 
   await app.jumpTo('2027-03-01');
   await expect(app.id('severance-days-left')).toHaveText('366일');

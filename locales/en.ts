@@ -107,12 +107,13 @@ export const en = {
   },
   hourly: {
     title: 'A month comes to',
-    withHoliday: '({{hours}} + {{holiday}} weekly holiday) × {{wage}} × 365 ÷ 7 ÷ 12',
-    withoutHoliday: '{{hours}} × {{wage}} × 365 ÷ 7 ÷ 12',
+    withHoliday:
+      '({{hours}} + {{holiday}} weekly holiday) × {{wage}} ×\u00A0365\u00A0÷\u00A07\u00A0÷\u00A012',
+    withoutHoliday: '{{hours}} × {{wage}} ×\u00A0365\u00A0÷\u00A07\u00A0÷\u00A012',
     underHours: 'Under 15 hours a week there is no severance and no weekly holiday allowance.',
     noPremium: 'No overtime premium is added for hours above 40.',
     belowMinimum: 'This is below the {{year}} minimum wage of {{minimum}}.',
-    converted: 'Your hourly wage, as a month',
+    converted: 'Wage as a month',
     summary: '{{wage}} an hour · {{hours}} a week',
   },
   pay: {

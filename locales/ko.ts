@@ -108,8 +108,9 @@ export const ko: Strings = {
   },
   hourly: {
     title: '한 달로 환산하면',
-    withHoliday: '({{hours}} + 주휴 {{holiday}}) × {{wage}} × 365 ÷ 7 ÷ 12',
-    withoutHoliday: '{{hours}} × {{wage}} × 365 ÷ 7 ÷ 12',
+    withHoliday:
+      '({{hours}} + 주휴 {{holiday}}) × {{wage}} ×\u00A0365\u00A0÷\u00A07\u00A0÷\u00A012',
+    withoutHoliday: '{{hours}} × {{wage}} ×\u00A0365\u00A0÷\u00A07\u00A0÷\u00A012',
     underHours: '주 15시간 미만이면 퇴직금과 주휴수당이 없어요.',
     noPremium: '주 40시간을 넘는 근무의 가산수당은 넣지 않았어요.',
     belowMinimum: '{{year}}년 최저시급 {{minimum}}보다 낮아요.',
@@ -246,7 +247,7 @@ export const ko: Strings = {
     display: '개인정보와 알림',
     hideCaption: '홈, 탁상시계, 급여 이력, 위젯, 알림에서 가려요',
     notify: '기념일 알림',
-    notifyCaption: '입사 1주년, 퇴직금 100만 원과 1,000만 원',
+    notifyCaption: '입사 1주년, 퇴직금 100만\u00A0원과 1,000만\u00A0원',
     notifyDenied:
       '알림이 허용되지 않았어요. 기기 설정에서 허용할 수 있어요. 축하 화면은 앱에서 계속 볼 수 있어요.',
     notifyUnavailable: '알림은 휴대폰 앱에서만 받을 수 있어요. 축하 화면은 여기서도 보여요.',

@@ -4,7 +4,7 @@ import { formatNumber } from '@/format/amounts';
 /** The decimals and the won sign, as a share of the digits' size. */
 export const SMALL = 0.46;
 export const LINE_HEIGHT = 1.3;
-export const MONO_SPACING = -0.06;
+export const MONO_SPACING = -0.03;
 
 /** Widths in ems. Every digit of a face is as wide as the others, so nothing jitters. */
 export const WIDTHS: Record<ThemeName, { digit: number; mark: number }> = {
@@ -22,4 +22,11 @@ export function digitSize(theme: ThemeName, ceiling: number, width: number, limi
     0,
   );
   return Math.floor(Math.min(width / (whole + SMALL * (mark + 2 * digit + WON_SIGN)), limit));
+}
+
+// Wide enough for the longest countdown, "366 days", in the widest face.
+const COUNTDOWN_EMS = 5.6;
+
+export function countdownSize(width: number, limit: number): number {
+  return Math.floor(Math.min(width / COUNTDOWN_EMS, limit));
 }

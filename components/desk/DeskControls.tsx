@@ -10,7 +10,7 @@ import { useAmounts } from '@/hooks/useAmounts';
 import type { DeskControlsState } from '@/hooks/useDeskControls';
 import { usePalette } from '@/hooks/usePalette';
 
-/** When faded they stay in the tree, for the keyboard and for a browser's screen reader. */
+/** When faded they keep their place: the face stays still, and a keyboard can reach them. */
 export function DeskControls(controls: DeskControlsState): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -53,7 +53,7 @@ export function DeskControls(controls: DeskControlsState): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'center', gap: 8 },
-  faded: { position: 'absolute', left: 0, right: 0, bottom: 0, opacity: 0, pointerEvents: 'none' },
+  faded: { opacity: 0, pointerEvents: 'none' },
   control: {
     flex: 1,
     maxWidth: 112,

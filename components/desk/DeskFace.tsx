@@ -60,7 +60,7 @@ export function DeskFace({ width, height }: Props): ReactElement {
   return (
     <View style={styles.face}>
       <TimeOfDay size={size.words} />
-      <View style={[styles.panels, sideBySide && styles.sideBySide]}>
+      <View style={sideBySide ? styles.sideBySide : { gap: height / 18 }}>
         <DeskPanel
           size={size}
           label={t('pay.title')}
@@ -91,6 +91,5 @@ export function DeskFace({ width, height }: Props): ReactElement {
 const styles = StyleSheet.create({
   face: { flex: 1, justifyContent: 'space-evenly' },
   time: { alignItems: 'center' },
-  panels: { gap: GAP },
-  sideBySide: { flexDirection: 'row' },
+  sideBySide: { flexDirection: 'row', gap: GAP },
 });

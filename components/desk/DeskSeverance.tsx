@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Counter, StillFigure } from '@/components/counters/Counter';
+import { countdownSize } from '@/components/counters/digitSize';
 import { LiveProgress, Progress } from '@/components/counters/Progress';
 import { formatDays } from '@/format/amounts';
 import { formatDay } from '@/format/dates';
@@ -16,9 +17,6 @@ import { useReady } from '@/stores/saved';
 import { DeskPanel, type PanelSize } from './DeskPanel';
 
 const FIGURE = { tone: 'severanceDigits', testID: 'desk-severance' } as const;
-
-// Wide enough for the longest countdown, "366 days", in the widest face.
-const COUNTDOWN_EMS = 5.6;
 
 function Accruing(props: { accrual: Accrual; label: string; size: PanelSize }): ReactElement {
   const { accrual, label, size } = props;
@@ -55,11 +53,7 @@ export function DeskSeverance({
   const plan = useReady((ready) => ready.plan);
   const { label, text } = severanceHeadline(severance, plan.advanced);
   const still = (words: string | null): ReactElement => (
-    <StillFigure
-      text={words ?? ''}
-      size={Math.min(size.digits, size.width / COUNTDOWN_EMS)}
-      {...FIGURE}
-    />
+    <StillFigure text={words ?? ''} size={countdownSize(size.width, size.digits)} {...FIGURE} />
   );
 
   switch (severance.state) {

@@ -89,7 +89,7 @@ export function PayCard({ figures: { period, pay }, span, width }: Props): React
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADIUS.card, padding: PADDING, gap: CARD_GAP },
+  card: { flexGrow: 1, borderRadius: RADIUS.card, padding: PADDING, gap: CARD_GAP },
   spread: {
     flexDirection: 'row',
     flexWrap: 'wrap',

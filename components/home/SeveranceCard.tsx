@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Counter, StillFigure } from '@/components/counters/Counter';
-import { digitSize } from '@/components/counters/digitSize';
+import { countdownSize, digitSize } from '@/components/counters/digitSize';
 import { Card } from '@/components/layouts/Card';
 import { Caption, Copy } from '@/components/layouts/Copy';
 import { Notice } from '@/components/layouts/Notice';
@@ -16,6 +17,7 @@ import type { Plan } from '@/payroll/plan';
 
 import { AccruingDetails } from './AccruingDetails';
 import { LockedDetails } from './LockedDetails';
+import { UnlockOutlook } from './UnlockOutlook';
 
 interface Props {
   figures: DayFigures;
@@ -24,7 +26,6 @@ interface Props {
 }
 
 const LARGEST_DIGITS = 56;
-const COUNTDOWN_SIZE = 40;
 
 function UnderHoursBanner({ keptDays }: { keptDays: number }): ReactElement {
   const { t } = useTranslation();
@@ -42,14 +43,20 @@ export function SeveranceCard({ figures: { day, severance }, plan, width }: Prop
   const { t } = useTranslation();
   const { name } = usePalette();
   const { label, text } = severanceHeadline(severance, plan.advanced);
+  const room = width - 2 * CARD_PADDING - 2;
   const countdown = (testID: string): ReactElement => (
-    <StillFigure text={text ?? ''} size={COUNTDOWN_SIZE} tone="severanceDigits" testID={testID} />
+    <StillFigure
+      text={text ?? ''}
+      size={countdownSize(room, LARGEST_DIGITS)}
+      tone="severanceDigits"
+      testID={testID}
+    />
   );
   const contributions =
     severance.accrual?.basis === 'contributions' ? severance.accrual.contributions : null;
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Copy variant="labelLarge" tone="quiet">
         {label}
       </Copy>
@@ -57,7 +64,7 @@ export function SeveranceCard({ figures: { day, severance }, plan, width }: Prop
         <>
           {countdown('prehire-countdown')}
           <Copy>{t('severance.startsOn', { date: formatDay(plan.startDay) })}</Copy>
-          {severance.underHours && <UnderHoursBanner keptDays={0} />}
+          {severance.underHours ? <UnderHoursBanner keptDays={0} /> : <UnlockOutlook plan={plan} />}
         </>
       )}
       {severance.state === 'ineligible' && <UnderHoursBanner keptDays={severance.countedDays} />}
@@ -78,12 +85,7 @@ export function SeveranceCard({ figures: { day, severance }, plan, width }: Prop
             label={label}
             line={severance.accrual.amount}
             tone="severanceDigits"
-            size={digitSize(
-              name,
-              severance.accrual.amount.to,
-              width - 2 * CARD_PADDING - 2,
-              LARGEST_DIGITS,
-            )}
+            size={digitSize(name, severance.accrual.amount.to, room, LARGEST_DIGITS)}
           />
           <AccruingDetails plan={plan} day={day} accrual={severance.accrual} />
         </>
@@ -93,3 +95,5 @@ export function SeveranceCard({ figures: { day, severance }, plan, width }: Prop
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

@@ -27,7 +27,7 @@ export function SinceLastCheck({ growth }: { growth: Growth[] }): ReactElement {
       icon="trending-up"
       testID="since-last-check"
       title={t('sinceCheck.title')}
-      text={growth.map(describe).join(' · ')}
+      text={growth.map(describe).join('\n')}
     />
   );
 }

@@ -34,7 +34,7 @@ export function OnboardingScreen(): ReactElement {
     </ButtonRow>
   );
   return (
-    <Scroller banner={<WelcomeBanner />} footer={buttons} maxWidth={480}>
+    <Scroller banner={<WelcomeBanner />} footer={buttons} maxWidth={480} step={step}>
       <Card testID="onboarding" style={{ gap: GUTTER }}>
         <Progress label={position} percent={(number / STEPS.length) * 100} />
         <Copy role="heading" aria-level={2} aria-live="polite" variant="titleLarge">

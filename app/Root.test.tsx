@@ -86,6 +86,15 @@ test('at the largest text size the counters keep the size that fits', async () =
   expect(digits()).toEqual([size, false]);
 });
 
+test('at twice the text size a label stands above its field, free to wrap', async () => {
+  await launch(SALARIED, [390, 844, 2]);
+  await openFromDrawer('Salary History');
+  await press('Add a pay change');
+  const label = screen.getByText('Monthly salary, before tax', { includeHiddenElements: true });
+  expect(label.props.numberOfLines).toBeUndefined();
+  expect(screen.getByLabelText('Monthly salary, before tax')).toHaveDisplayValue('3,000,000');
+});
+
 test.each(['granted', 'denied', 'rejects'])(
   'notification permission that is %s',
   async (permission) => {

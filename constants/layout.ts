@@ -9,5 +9,7 @@ export const PHONE_SHORT_SIDE = 600;
 /** From this width the drawer is permanent. */
 export const WIDE_WINDOW = 768;
 export const DRAWER_WIDTH = { sliding: 264, permanent: 184 } as const;
+/** A window narrower than this, measured against its text size, is cramped. */
+export const CRAMPED_UNDER = 310;
 export const TWO_COLUMNS_FROM = 540;
 export const MAX_WIDTH = { form: 560, page: 1040 } as const;

@@ -61,6 +61,20 @@ test('controls fade and return on a tap, and the face moves only by its drift', 
   await expect(app.id('desk-clock')).not.toContainText('₩');
 });
 
+for (const [width, height] of [
+  [740, 270],
+  [568, 320],
+]) {
+  test(`at ${width} by ${height} the controls fit below the face`, async ({ app, page }) => {
+    await page.setViewportSize({ width, height });
+    await app.open({ sample: { entries: [{ from: '2026-06-01', monthly: 900_000 }] } });
+    const note = await page.getByText('Jan 1st–Jan 31st').boundingBox();
+    const controls = await app.id('desk-controls').boundingBox();
+    expect(controls.y).toBeGreaterThanOrEqual(note.y + note.height);
+    expect(controls.y + controls.height).toBeLessThanOrEqual(height);
+  });
+}
+
 test('midnight brings a new period and the unlock, with its celebration', async ({ app, page }) => {
   await app.open({
     at: '2027-02-28T23:59:59',

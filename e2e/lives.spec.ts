@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { expect, test } from './support/app';
 
 test.use({ locale: 'ko-KR' });
@@ -73,4 +75,15 @@ test('an incoming hire whose start date moves', async ({ app, page }) => {
   await expect(app.id('celebration')).toContainText(/1년을 채워.*100만 원 돌파.*2028년 3월 1일/);
   await app.id('close-celebration').click();
   await expect(app.id('since-last-check')).toContainText('퇴직금이 생겼어요');
+});
+
+test('a browser without a share sheet downloads the card', async ({ app, page }) => {
+  await page.addInitScript(() => delete navigator.canShare);
+  await app.onboard({ start: '2026-01-07', monthly: 3_000_000 });
+  await app.reopenAt('2027-01-08');
+  await page.clock.resume();
+  const downloading = page.waitForEvent('download');
+  await app.id('make-card').click();
+  const png = await readFile(await (await downloading).path());
+  expect([png.toString('latin1', 1, 4), png.readUInt32BE(16) > 300]).toEqual(['PNG', true]);
 });

@@ -23,7 +23,7 @@ export function formatDecimal(value: number): string {
   return formatNumber(value, 5).replace(/\.?0+$/, '');
 }
 
-export function withWonSign(figure: string): string {
+function withWonSign(figure: string): string {
   return t('unit.wonBefore') + figure + t('unit.wonAfter');
 }
 

@@ -1,7 +1,14 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DRAWER_WIDTH, GUTTER, MAX_WIDTH, TWO_COLUMNS_FROM, WIDE_WINDOW } from '@/constants/layout';
+import {
+  CRAMPED_UNDER,
+  DRAWER_WIDTH,
+  GUTTER,
+  MAX_WIDTH,
+  TWO_COLUMNS_FROM,
+  WIDE_WINDOW,
+} from '@/constants/layout';
 
 interface Layout {
   /** The drawer is permanent. */
@@ -17,8 +24,9 @@ export function useLayout(): Layout {
   const { width, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const wide = width >= WIDE_WINDOW;
-  const drawerWidth =
-    (wide ? DRAWER_WIDTH.permanent * Math.min(fontScale, 1.5) : DRAWER_WIDTH.sliding) + left;
+  const drawerWidth = wide
+    ? DRAWER_WIDTH.permanent * Math.min(fontScale, 1.5) + left
+    : Math.min(DRAWER_WIDTH.sliding + left, width - GUTTER);
   const content =
     Math.min(width - (wide ? drawerWidth : left) - right, MAX_WIDTH.page) - 2 * GUTTER;
   const twoColumns = content / fontScale >= TWO_COLUMNS_FROM;
@@ -29,4 +37,10 @@ export function useLayout(): Layout {
     columnWidth: twoColumns ? (content - GUTTER) / 2 : content,
     listWidth: Math.min(content, MAX_WIDTH.form - 2 * GUTTER),
   };
+}
+
+/** Large text or zoom leaves room for only a few words a line, so rows stack and drop ornament. */
+export function useCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return Math.min(width, MAX_WIDTH.form) / fontScale < CRAMPED_UNDER;
 }

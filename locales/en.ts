@@ -135,7 +135,7 @@ export const en = {
     startsOn: 'You start on {{date}}',
     locked: 'Until severance unlocks',
     progress: 'First year',
-    unlocksOn: 'Unlocks on',
+    unlocksOn: 'Severance unlocks',
     expected: 'Expected then',
     neverUnlocks: 'Your scheduled hours fall under 15 a week first, so there is no unlock date.',
     sinceSettlement: 'Accrued since the settlement',

@@ -22,6 +22,10 @@
       #root {
         display: flex;
       }
+      /* The browser's own gap before it would cut the year off in a narrow field. */
+      ::-webkit-calendar-picker-indicator {
+        margin: 0;
+      }
       /* Inside the control, where a rounded parent cannot clip it. */
       :focus-visible {
         outline-offset: -2px;

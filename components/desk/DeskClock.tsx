@@ -1,7 +1,7 @@
 import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Ground } from '@/components/layouts/Ground';
@@ -31,23 +31,26 @@ export function DeskClock(): ReactElement {
   const bottom = Math.max(insets.bottom, MARGIN.end);
 
   return (
-    <Ground role="main" testID="desk-clock" style={styles.clipped}>
+    <Ground role="main" testID="desk-clock">
       <StatusBar hidden />
       <NavigationBar hidden />
-      <Pressable accessible={false} tabIndex={-1} onPress={controls.reveal} style={styles.fill}>
-        <Drift style={{ flex: 1, marginHorizontal: side, marginTop: top, marginBottom: bottom }}>
-          <DeskStatus awake={awake} onExit={closeDeskClock} />
-          <DeskFace width={width - 2 * side} height={height - top - bottom} />
-          <DeskControls {...controls} />
-        </Drift>
-      </Pressable>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.fill}>
+        <Pressable accessible={false} tabIndex={-1} onPress={controls.reveal} style={styles.fill}>
+          <Drift
+            style={{ flexGrow: 1, marginHorizontal: side, marginTop: top, marginBottom: bottom }}
+          >
+            <DeskStatus awake={awake} onExit={closeDeskClock} />
+            <DeskFace width={width - 2 * side} height={height - top - bottom} />
+            <DeskControls {...controls} />
+          </Drift>
+        </Pressable>
+      </ScrollView>
       {controls.dimmed && <View style={[styles.shade, { opacity: controls.shown ? 0.3 : 0.65 }]} />}
     </Ground>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  clipped: { overflow: 'hidden' },
+  fill: { flexGrow: 1 },
   shade: { ...StyleSheet.absoluteFill, backgroundColor: 'black', pointerEvents: 'none' },
 });

@@ -52,10 +52,11 @@ export function DeskControls(controls: DeskControlsState): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'center', gap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8 },
   faded: { opacity: 0, pointerEvents: 'none' },
   control: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 64,
     maxWidth: 112,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',

@@ -21,13 +21,19 @@ interface Props {
 }
 
 const GAP = 20;
+// A phone's browser, on its side, leaves less than this under its toolbars.
+const ROOM_FOR_LARGE_TIME = 300;
 
-function TimeOfDay({ size }: { size: number }): ReactElement {
+function TimeOfDay({ size, large }: { size: number; large: boolean }): ReactElement {
   const now = useNow(60);
   const font = usePalette().name === 'deskclock' ? FONTS.mono : FONTS.bold;
+  const timeSize = size * (large ? 2.6 : 1.2);
   return (
-    <View style={styles.time}>
-      <Copy allowFontScaling={false} style={[font, { fontSize: size * 2.6, lineHeight: size * 3 }]}>
+    <View style={[styles.time, !large && styles.oneLine]}>
+      <Copy
+        allowFontScaling={false}
+        style={[font, { fontSize: timeSize, lineHeight: timeSize * 1.2 }]}
+      >
         {formatInstant(now, 'time')}
       </Copy>
       <Copy
@@ -53,13 +59,13 @@ export function DeskFace({ width, height }: Props): ReactElement {
   const ceiling = Math.max(period.total, counterAt(severance, pay.end));
   const size: PanelSize = {
     width: panelWidth,
-    digits: digitSize(name, ceiling, panelWidth, height * (sideBySide ? 0.22 : 0.09)),
+    digits: digitSize(name, ceiling, panelWidth, height * (sideBySide ? 0.18 : 0.09)),
     words: Math.min(Math.max(Math.min(width, height) / 26, 13), 24),
   };
 
   return (
     <View style={styles.face}>
-      <TimeOfDay size={size.words} />
+      <TimeOfDay size={size.words} large={height >= ROOM_FOR_LARGE_TIME} />
       <View style={sideBySide ? styles.sideBySide : { gap: height / 18 }}>
         <DeskPanel
           size={size}
@@ -89,7 +95,8 @@ export function DeskFace({ width, height }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  face: { flex: 1, justifyContent: 'space-evenly' },
+  face: { flexGrow: 1, justifyContent: 'space-evenly' },
   time: { alignItems: 'center' },
+  oneLine: { flexDirection: 'row', justifyContent: 'center', gap: 10 },
   sideBySide: { flexDirection: 'row', gap: GAP },
 });

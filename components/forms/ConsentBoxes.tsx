@@ -59,4 +59,4 @@ export function ConsentBoxes({ value, onChange }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ boxes: { marginHorizontal: -14 } });
+const styles = StyleSheet.create({ boxes: { marginHorizontal: -12 } });

@@ -12,7 +12,7 @@ import { useToday } from '@/hooks/useFigures';
 import { usePalette } from '@/hooks/usePalette';
 
 import type { DateInputProps } from './dateInputProps';
-import { OUTLINED } from './outlined';
+import { OutlinedInput } from './OutlinedInput';
 
 // Android's picker is a dialog that answers once; iOS's wheels stay in the form.
 const inDialog = Platform.OS === 'android';
@@ -48,8 +48,7 @@ export function DateInput({
         onPress={toggle}
       >
         <Inert style={styles.picture}>
-          <TextInput
-            {...OUTLINED}
+          <OutlinedInput
             editable={false}
             label={label}
             value={shown}

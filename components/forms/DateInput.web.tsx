@@ -6,13 +6,13 @@ import {
   useRef,
 } from 'react';
 import { View } from 'react-native';
-import { TextInput } from 'react-native-paper';
 
 import { FONTS } from '@/constants/fonts';
+import { useCramped } from '@/hooks/useLayout';
 import { usePalette } from '@/hooks/usePalette';
 
 import type { DateInputProps } from './dateInputProps';
-import { OUTLINED } from './outlined';
+import { OutlinedInput } from './OutlinedInput';
 
 // A browser reports a half-typed date as empty, which would clear an optional date unnoticed.
 const HALF_TYPED = 'half-typed';
@@ -26,6 +26,7 @@ export function DateInput({
   onChange,
 }: DateInputProps): ReactElement {
   const { text, dark } = usePalette();
+  const paddingInline = useCramped() ? 4 : 14;
   const input = useRef<HTMLInputElement>(null);
   useEffect(() => focusRef(input.current), [focusRef]);
   useEffect(() => {
@@ -37,8 +38,7 @@ export function DateInput({
   }
 
   return (
-    <TextInput
-      {...OUTLINED}
+    <OutlinedInput
       label={label}
       // The input always shows its pattern, so the label always floats.
       value="always filled"
@@ -59,7 +59,7 @@ export function DateInput({
               report(event);
               onBlur?.(event);
             }}
-            style={{ ...style, color: text, colorScheme: dark ? 'dark' : 'light' }}
+            style={{ ...style, paddingInline, color: text, colorScheme: dark ? 'dark' : 'light' }}
           />
         </View>
       )}
@@ -72,7 +72,6 @@ const style: CSSProperties = {
   boxSizing: 'border-box',
   width: '100%',
   height: 56,
-  padding: '0 14px',
   border: 0,
   outline: 0,
   background: 'none',

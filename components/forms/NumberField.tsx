@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { TextInput } from 'react-native-paper';
 
 import { formatSpokenWon } from '@/format/amounts';
 import * as fields from '@/format/fields';
 
 import { FieldNotes } from './FieldNotes';
-import { OUTLINED } from './outlined';
+import { OutlinedInput } from './OutlinedInput';
 
 interface Props {
   name: string;
@@ -27,11 +26,9 @@ export function NumberField({ name, label, kind, help, testID, onSubmit }: Props
   const won = kind === 'won' ? fields.read(fields.amount, value) : null;
   return (
     <View>
-      <TextInput
+      <OutlinedInput
         ref={ref}
-        {...OUTLINED}
         label={label}
-        aria-label={label}
         aria-invalid={error !== undefined}
         testID={testID}
         value={value}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,6 +19,8 @@ interface Props {
   besideDrawer?: boolean;
   /** Content shorter than the screen sits in its middle. */
   centred?: boolean;
+  /** Each new step starts at the top. */
+  step?: string;
   children: ReactNode;
 }
 
@@ -31,10 +33,15 @@ export function Scroller(props: Props): ReactElement {
     maxWidth = MAX_WIDTH.form,
     besideDrawer,
     centred,
+    step,
     children,
   } = props;
   const insets = useSafeAreaInsets();
   const { card, rule } = usePalette();
+  const scroll = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (step) scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [step]);
   const edges = {
     paddingLeft: besideDrawer ? 0 : insets.left,
     paddingRight: insets.right,
@@ -45,6 +52,7 @@ export function Scroller(props: Props): ReactElement {
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
         <ScrollView
+          ref={scroll}
           role="main"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={centred && styles.centred}

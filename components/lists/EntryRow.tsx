@@ -11,6 +11,7 @@ import { dayOf, partsOf } from '@/format/days';
 import { formatPay } from '@/format/pay';
 import { useAmounts } from '@/hooks/useAmounts';
 import type { HistoryRow } from '@/hooks/useHistory';
+import { useCramped } from '@/hooks/useLayout';
 import { usePalette } from '@/hooks/usePalette';
 import type { SalaryEntry } from '@/models/stored';
 import { countsAsService, monthlyAmount } from '@/payroll/wage';
@@ -33,6 +34,7 @@ export const EntryRow = memo(function EntryRow({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const stacked = useCramped();
   const { won } = useAmounts();
   const day = dayOf(entry.effectiveDate);
   const tags = (
@@ -53,15 +55,17 @@ export const EntryRow = memo(function EntryRow({
       style={[styles.card, border, { width, backgroundColor: palette.card }]}
     >
       <TouchableRipple role="button" onPress={() => onEdit(entry)} style={styles.fill}>
-        <View style={styles.entry}>
-          <View style={[styles.date, { borderColor: palette.rule }]}>
+        <View style={stacked ? styles.stacked : styles.entry}>
+          <View style={!stacked && [styles.date, { borderColor: palette.rule }]}>
             <Caption maxFontSizeMultiplier={1.5}>{partsOf(day).year}</Caption>
             <Copy variant="titleSmall" maxFontSizeMultiplier={1.5}>
               {formatDay(day, 'shortMonthDay')}
             </Copy>
           </View>
-          <View style={styles.details}>
-            <Copy variant="titleMedium">{won(monthlyAmount(entry))}</Copy>
+          <View style={[styles.details, !stacked && styles.fill]}>
+            <Copy variant="titleMedium" maxFontSizeMultiplier={2}>
+              {won(monthlyAmount(entry))}
+            </Copy>
             {entry.hourlyWage !== null && <Caption>{formatPay(entry, won)}</Caption>}
             {tags.length > 0 && (
               <View style={styles.tags}>
@@ -90,7 +94,7 @@ export const EntryRow = memo(function EntryRow({
       )}
     </View>
   );
-  return !first ? <SwipeToDelete onDelete={() => onDelete(entry)}>{card}</SwipeToDelete> : card;
+  return first ? card : <SwipeToDelete onDelete={() => onDelete(entry)}>{card}</SwipeToDelete>;
 });
 
 const styles = StyleSheet.create({
@@ -103,6 +107,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   entry: { flexDirection: 'row', padding: 12, gap: 12 },
+  stacked: { padding: 12, paddingRight: 0, gap: 4 },
   date: {
     minWidth: 78,
     alignItems: 'center',
@@ -110,7 +115,7 @@ const styles = StyleSheet.create({
     borderRightWidth: 1,
     paddingRight: 10,
   },
-  details: { flex: 1, justifyContent: 'center', gap: 4 },
+  details: { justifyContent: 'center', gap: 4 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tag: { paddingHorizontal: 8, paddingVertical: 2, borderRadius: 8, overflow: 'hidden' },
 });

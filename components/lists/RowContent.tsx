@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Caption, Copy } from '@/components/layouts/Copy';
 import { Glyph, type GlyphName } from '@/components/layouts/Glyph';
+import { useCramped } from '@/hooks/useLayout';
 import { usePalette } from '@/hooks/usePalette';
 
 export interface RowProps {
@@ -17,10 +18,11 @@ export function RowContent(
 ): ReactElement {
   const { icon, title, caption, before, after } = props;
   const { primary } = usePalette();
+  const cramped = useCramped();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, cramped && styles.tight]}>
       {before}
-      {icon && <Glyph name={icon} color={primary} />}
+      {icon && !cramped && <Glyph name={icon} color={primary} />}
       <View style={styles.words}>
         <Copy variant="labelLarge">{title}</Copy>
         {caption !== undefined && <Caption>{caption}</Caption>}
@@ -39,5 +41,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  tight: { gap: 6, paddingHorizontal: 10 },
   words: { flex: 1, gap: 2 },
 });

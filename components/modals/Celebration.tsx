@@ -15,6 +15,7 @@ import { dayAt } from '@/format/days';
 import { milestoneLines } from '@/format/milestones';
 import { useMotion } from '@/hooks/useAccessibility';
 import { useAmounts } from '@/hooks/useAmounts';
+import { useCramped } from '@/hooks/useLayout';
 import type { Milestone } from '@/models/stored';
 import { spanOn } from '@/payroll/plan';
 import { cards } from '@/services/sharing';
@@ -35,6 +36,7 @@ export function Celebration({ milestones, onClose }: Props): ReactElement {
   const { width, height } = useWindowDimensions();
   // Over the desk clock, a phone has no room to stack the parts.
   const short = width > height && height < PHONE_SHORT_SIDE;
+  const cramped = useCramped();
   const { hidden } = useAmounts();
   const motion = useMotion();
   const day = dayAt(Math.max(...milestones.map(({ reachedAt }) => Date.parse(reachedAt))));
@@ -62,7 +64,7 @@ export function Celebration({ milestones, onClose }: Props): ReactElement {
             <View style={short && styles.wider}>
               <MilestoneCard
                 ref={card}
-                compact={short}
+                compact={short || cramped}
                 lines={milestoneLines(milestones, hidden)}
                 date={formatDay(day)}
                 pay={withPay ? formatWon(monthly) : null}

@@ -44,12 +44,13 @@ export function Header({ title, onBack, children }: Props): ReactElement {
       >
         {title}
       </Copy>
-      {children}
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', paddingBottom: 4 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingBottom: 4 },
+  actions: { flexDirection: 'row', marginLeft: 'auto' },
   title: { flex: 1, paddingHorizontal: 8, paddingVertical: 10 },
 });

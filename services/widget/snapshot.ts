@@ -10,7 +10,7 @@ import { valueAt } from '@/payroll/line';
 import type { Plan } from '@/payroll/plan';
 import { counterAt } from '@/payroll/severance';
 
-export const SNAPSHOT_DAYS = 400;
+const SNAPSHOT_DAYS = 400;
 
 function colors(profile: Profile, systemIsDark: boolean): WidgetColors {
   const palette = paletteFor(profile.theme, systemIsDark);

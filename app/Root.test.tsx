@@ -47,7 +47,7 @@ test('nothing ticks in the background, and the return tells what grew', async ()
   await wait(3_600_000);
   expect(useClock.getState().now).toBe(stoppedAt);
   await setAppState('active');
-  expect(byId('since-last-check')).toHaveTextContent(/Pay \+₩4,032 · Severance \+₩335/);
+  expect(byId('since-last-check')).toHaveTextContent(/Pay \+₩4,032 Severance \+₩335/);
 });
 
 test.each(['2027-02-01', '2027-01-06T09:00:00'])(

@@ -4,19 +4,23 @@ import type { AddressInfo } from 'node:net';
 
 import sirv from 'sirv';
 
+export const HOST = '127.0.0.1';
+
 export interface Served {
   url: string;
   close(): void;
 }
 
-/** Answers on a free port of 127.0.0.1. */
-export async function serve(listener: RequestListener): Promise<Served> {
-  const server = createServer(listener).listen(0, '127.0.0.1');
+/** Without a port, it takes a free one. */
+export async function serve(listener: RequestListener, port: number = 0): Promise<Served> {
+  const server = createServer(listener).listen(port, HOST);
   await once(server, 'listening');
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: `http://${HOST}:${(server.address() as AddressInfo).port}`,
     close: () => server.close().closeAllConnections(),
   };
 }
 
-export const serveFolder = (folder: string): Promise<Served> => serve(sirv(folder));
+/** `dev` makes a browser ask again, so that it never keeps an older build's page. */
+export const serveFolder = (folder: string, port?: number): Promise<Served> =>
+  serve(sirv(folder, { dev: true }), port);

@@ -131,8 +131,9 @@ test('a failed write shows an error, keeps the value, and can be tried again', a
   await press('Hide amounts');
   expect(byId('month-pay')).toHaveTextContent('•••••');
   expect(screen.getByText(/Could not save/)).toBeVisible();
+  expect(screen.getByText(/Not saved/)).toBeOnTheScreen();
   phone.writesLeft = Infinity;
   await press('Try again');
-  expect(screen.queryByText(/Could not save/)).toBeNull();
+  expect(screen.queryByText(/Could not save|Not saved/)).toBeNull();
   expect(phone.storage.get('sst.profile')).toContain('"hideAmounts":true');
 });

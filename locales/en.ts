@@ -42,6 +42,7 @@ export const en = {
   },
   storage: {
     saved: 'Saved',
+    notSaved: 'Not saved. Try again at the top of the page.',
     saveFailed: 'Could not save to this device. Your changes are kept while the app stays open.',
     readFailed: 'Your saved data could not be read. If you start again, a copy of it is kept.',
     advancedReset:

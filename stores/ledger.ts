@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
 
 import { dayAt, midnight } from '@/format/days';
+import { t } from '@/locales/i18n';
 import type { SavedData } from '@/models/stored';
 import { checkLogAt, growthSince } from '@/payroll/lastCheck';
 import { afterEdit, afterWaiting, crossings } from '@/payroll/milestones';
@@ -11,6 +12,7 @@ import * as storage from '@/services/storage';
 
 import { currentInstant } from './clock';
 import { eraseOutside, refreshOutside } from './outside';
+import { toast } from './prompts';
 import { type Ready, type Saved, useSaved } from './saved';
 
 const inTurn = pLimit(1);
@@ -68,6 +70,8 @@ async function commitEdit(state: Ready, payChanged: boolean, now: number): Promi
     ? afterEdit(state.plan, state.data.milestones, now, randomUUID)
     : state.data.milestones;
   const saved = await commitAndLog(withData(state, { milestones }), now);
+  // The inline error stands at the top of the page, which may be scrolled away.
+  if (!saved) toast(t('storage.notSaved'));
   void refreshOutside();
   return saved;
 }
@@ -82,6 +86,7 @@ export function save(): Promise<boolean> {
       () => true,
     );
     const state = ready();
+    if (state?.saveFailed && !saveFailed) toast(t('storage.saved'));
     if (state && state.saveFailed !== saveFailed) show({ ...state, saveFailed });
     return !saveFailed;
   });

@@ -3,6 +3,9 @@ process.env.TZ = 'Asia/Seoul';
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/.cache/'],
+  transformIgnorePatterns: [
+    'node_modules/(?!@?(react-native|react-navigation|expo|standard-nav|hyunbinseo|d3-|internmap))',
+  ],
 };
 
 const phone = (platform) => ({
@@ -10,10 +13,9 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver',
-  setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
   testMatch: ['<rootDir>/{app,components,hooks,services,stores}/**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['\\.node\\.test\\.'],
-  transformIgnorePatterns: ['node_modules/(?!@?(react-native|react-navigation|expo|standard-nav))'],
 });
 
 module.exports = {
@@ -22,9 +24,9 @@ module.exports = {
     {
       ...shared,
       displayName: 'pure',
-      testEnvironment: '<rootDir>/testing/zoneEnvironment.js',
+      testEnvironment: '<rootDir>/tests/support/zoneEnvironment.js',
       testMatch: [
-        '<rootDir>/{constants,format,locales,payroll}/**/*.test.ts',
+        '<rootDir>/{constants,format,locales,models,payroll,units}/**/*.test.ts',
         '<rootDir>/**/*.node.test.ts',
       ],
     },

@@ -3,8 +3,8 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions } from './scripts/browser';
 
 export default defineConfig({
-  testDir: 'e2e',
-  globalSetup: './e2e/support/serveBuilds.ts',
+  testDir: 'tests/browser',
+  globalSetup: './tests/browser/support/serveBuilds.ts',
   fullyParallel: true,
   timeout: 120_000,
   expect: { timeout: 10_000 },

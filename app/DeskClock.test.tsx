@@ -1,9 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 
-import { byId, launch, openFromDrawer, press, setAppState, setWindow, wait } from '@/testing/drive';
-import { phone } from '@/testing/phone';
-import { SALARIED } from '@/testing/samples';
+import {
+  byId,
+  launch,
+  openFromDrawer,
+  press,
+  setAppState,
+  setWindow,
+  wait,
+} from '@/tests/support/drive';
+import { phone } from '@/tests/support/phone';
+import { SALARIED } from '@/tests/support/samples';
 
 const LANDSCAPE = [844, 390];
 const awake = () => phone.awakeTags.size > 0;

@@ -4,9 +4,9 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { analytics } from '@/services/analytics';
 import { useClock } from '@/stores/clock';
-import { byId, launch, openFromDrawer, press, setAppState, wait } from '@/testing/drive';
-import { phone } from '@/testing/phone';
-import { at, SALARIED } from '@/testing/samples';
+import { byId, launch, openFromDrawer, press, setAppState, wait } from '@/tests/support/drive';
+import { phone } from '@/tests/support/phone';
+import { at, SALARIED } from '@/tests/support/samples';
 
 test('a Korean part-timer gets from an empty app to both counters and a widget snapshot', async () => {
   phone.language = 'ko';

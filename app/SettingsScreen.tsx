@@ -9,12 +9,12 @@ import { Notice } from '@/components/layouts/Notice';
 import { Page } from '@/components/layouts/Pages';
 import { LinkRow } from '@/components/lists/LinkRow';
 import { formatDay } from '@/format/dates';
-import { dayOf } from '@/format/days';
 import { formatPay } from '@/format/pay';
 import { useAmounts } from '@/hooks/useAmounts';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useSettings } from '@/hooks/useSettings';
 import { THEME_CHOICES } from '@/models/stored';
+import { dayOf } from '@/units/days';
 
 const THEME_ICONS = {
   auto: 'theme-light-dark',

@@ -1,6 +1,5 @@
 import { i18n, t } from '@/locales/i18n';
-
-import { cutDigits } from './rounding';
+import { cutDigits } from '@/units/rounding';
 
 export const MASK = '•••••';
 

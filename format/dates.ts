@@ -4,8 +4,7 @@ import { ko } from 'date-fns/locale/ko';
 
 import type { Strings } from '@/locales/en';
 import { i18n, t } from '@/locales/i18n';
-
-import { type Day, midnight } from './days';
+import { type Day, midnight } from '@/units/days';
 
 type Pattern = keyof Strings['pattern'];
 

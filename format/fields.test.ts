@@ -2,11 +2,11 @@ import * as fc from 'fast-check';
 import * as v from 'valibot';
 
 import { i18n } from '@/locales/i18n';
-import { SEEDED } from '@/testing/arbitraries';
+import { SEEDED } from '@/tests/support/arbitraries';
+import { dayOf } from '@/units/days';
 
 import { formatDays, formatDecimal, formatSpokenWon, formatWon } from './amounts';
 import { formatDayRange } from './dates';
-import { dayOf } from './days';
 import * as fields from './fields';
 
 afterEach(() => i18n.changeLanguage('en'));

@@ -4,9 +4,9 @@ import * as limits from '@/constants/limits';
 import type { Strings } from '@/locales/en';
 import { t } from '@/locales/i18n';
 import { isCalendarDate } from '@/models/stored';
+import { dateOf, type Day, dayFromParts, partsOf } from '@/units/days';
 
 import { formatNumber, formatWon } from './amounts';
-import { dateOf, type Day, dayFromParts, partsOf } from './days';
 import { hasStrayComma, readDecimal, readWon, tidy } from './typed';
 
 export type Field<Value> = v.GenericSchema<string, Value>;

@@ -3,12 +3,12 @@ import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 
 import { formatDecimal, formatNumber } from '@/format/amounts';
-import type { Day } from '@/format/days';
 import * as fields from '@/format/fields';
 import { type AdvancedSettings, PENSION_TYPES } from '@/models/stored';
 import { spanOn } from '@/payroll/plan';
 import { saveAdvanced } from '@/stores/edits';
 import { useReady } from '@/stores/saved';
+import type { Day } from '@/units/days';
 
 import { useToday } from './useFigures';
 import { type FormActions, useFormActions } from './useFormActions';

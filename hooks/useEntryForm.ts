@@ -5,7 +5,6 @@ import * as v from 'valibot';
 
 import { MAX_ENTRIES } from '@/constants/limits';
 import { formatDay } from '@/format/dates';
-import { dateOf, type Day, dayOf } from '@/format/days';
 import * as fields from '@/format/fields';
 import { payFields, payText, type PayText } from '@/format/pay';
 import type { Routes } from '@/models/routes';
@@ -18,6 +17,7 @@ import { currentInstant } from '@/stores/clock';
 import { newEntry, saveEntry } from '@/stores/edits';
 import type { Question } from '@/stores/prompts';
 import { useReady } from '@/stores/saved';
+import { dateOf, type Day, dayOf } from '@/units/days';
 
 import { useToday } from './useFigures';
 import { type FormActions, useFormActions } from './useFormActions';

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
-import { type Day, dayAt, midnight } from '@/format/days';
 import { type DayFigures, figuresOn } from '@/payroll/figures';
 import { useClock } from '@/stores/clock';
 import { useReady } from '@/stores/saved';
+import { type Day, dayAt, midnight } from '@/units/days';
 
 /** The current instant, in steps of some seconds: the caller renders once a step. */
 export function useNow(stepSeconds: number): number {

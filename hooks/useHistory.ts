@@ -2,11 +2,11 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDay } from '@/format/dates';
-import { dayOf } from '@/format/days';
 import type { SalaryEntry } from '@/models/stored';
 import { deleteEntry } from '@/stores/edits';
 import { confirm, toast } from '@/stores/prompts';
 import { useReady } from '@/stores/saved';
+import { dayOf } from '@/units/days';
 
 import { useToday } from './useFigures';
 import { useGoTo } from './useGoTo';

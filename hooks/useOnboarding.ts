@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
 
-import { type Day, dayOf } from '@/format/days';
 import * as fields from '@/format/fields';
 import { payFields, payText, type PayText } from '@/format/pay';
 import type { ConsentBoxes } from '@/models/stored';
 import { onboard } from '@/stores/edits';
+import { type Day, dayOf } from '@/units/days';
 
 import { useToday } from './useFigures';
 

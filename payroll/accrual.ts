@@ -1,6 +1,6 @@
 import { DAYS_PER_YEAR, WAGE_DAYS_PER_YEAR } from '@/constants/law';
-import type { Day } from '@/format/days';
-import { denoise } from '@/format/rounding';
+import type { Day } from '@/units/days';
+import { denoise } from '@/units/rounding';
 
 import { type AverageWage, averageWageOn } from './averageWage';
 import { type Contributions, contributionsOn } from './contributions';

@@ -1,4 +1,4 @@
-import type { Day } from '@/format/days';
+import type { Day } from '@/units/days';
 
 import { shiftMonths, wageWindowStart } from './calendar';
 import { type Plan, spanOn, spansWithin } from './plan';

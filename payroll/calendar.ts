@@ -1,4 +1,4 @@
-import { type Day, dayFromParts, partsOf } from '@/format/days';
+import { type Day, dayFromParts, partsOf } from '@/units/days';
 
 /** The same date some months away, or that month's last day where it has no such date. */
 export function shiftMonths(day: Day, months: number): Day {

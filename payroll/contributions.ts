@@ -1,4 +1,4 @@
-import { type Day, dayOf } from '@/format/days';
+import { type Day, dayOf } from '@/units/days';
 
 import { anniversary, wholeYearsBetween } from './calendar';
 import { countedBetween, type Plan, spanOn } from './plan';

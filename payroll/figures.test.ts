@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { dateOf, dayAt, dayOf, midnight } from '@/format/days';
-import { life, SEEDED } from '@/testing/arbitraries';
-import cases from '@/testing/fixtures/workedCases.json';
-import { at, planOf } from '@/testing/samples';
+import cases from '@/tests/fixtures/workedCases.json';
+import { life, SEEDED } from '@/tests/support/arbitraries';
+import { at, planOf } from '@/tests/support/samples';
+import { dateOf, dayAt, dayOf, midnight } from '@/units/days';
 
 import { figuresOn } from './figures';
 import { nextGoal } from './goals';

@@ -1,4 +1,4 @@
-import type { Day } from '@/format/days';
+import type { Day } from '@/units/days';
 
 import type { Line } from './line';
 import { payLine, type Period, periodOn } from './monthPay';

@@ -1,4 +1,4 @@
-import { denoise } from '@/format/rounding';
+import { denoise } from '@/units/rounding';
 
 import type { Accrual } from './accrual';
 import { valueAt } from './line';

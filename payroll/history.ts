@@ -1,5 +1,5 @@
-import { dateOf, dayAt } from '@/format/days';
 import type { SalaryEntry, SavedData } from '@/models/stored';
+import { dateOf, dayAt } from '@/units/days';
 
 /** In date order, one entry a date: of two, the later in the list stays. */
 export function inDateOrder(entries: SalaryEntry[]): SalaryEntry[] {

@@ -1,5 +1,5 @@
-import { dayAt } from '@/format/days';
 import type { CheckLog } from '@/models/stored';
+import { dayAt } from '@/units/days';
 
 import { figuresOn } from './figures';
 import { valueAt } from './line';

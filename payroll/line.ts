@@ -1,4 +1,4 @@
-import { type Day, midnight } from '@/format/days';
+import { type Day, midnight } from '@/units/days';
 
 /** An amount that moves evenly from `from` at the instant `start` to `to` at the instant `end`. */
 export interface Line {

@@ -1,4 +1,4 @@
-import { at, hourly, planOf } from '@/testing/samples';
+import { at, hourly, planOf } from '@/tests/support/samples';
 
 import { afterEdit, afterWaiting, crossings } from './milestones';
 

@@ -1,6 +1,6 @@
-import { dayAt } from '@/format/days';
-import { denoise } from '@/format/rounding';
 import type { Milestone } from '@/models/stored';
+import { dayAt } from '@/units/days';
+import { denoise } from '@/units/rounding';
 
 import { valueAt } from './line';
 import type { Plan } from './plan';

@@ -1,4 +1,4 @@
-import { type Day, dayFromParts, midnight, partsOf } from '@/format/days';
+import { type Day, dayFromParts, midnight, partsOf } from '@/units/days';
 
 import { shiftMonths } from './calendar';
 import { type Line, lineThrough } from './line';

@@ -1,5 +1,5 @@
-import { type Day, dayOf } from '@/format/days';
 import type { AdvancedSettings, SalaryEntry, SavedData } from '@/models/stored';
+import { type Day, dayOf } from '@/units/days';
 
 import { countsAsService, monthlyAmount, yearlyWage } from './wage';
 

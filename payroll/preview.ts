@@ -1,5 +1,5 @@
-import { type Day, dayAt, midnight } from '@/format/days';
-import { cut } from '@/format/rounding';
+import { type Day, dayAt, midnight } from '@/units/days';
+import { cut } from '@/units/rounding';
 
 import { anniversary, shiftMonths } from './calendar';
 import { valueAt } from './line';

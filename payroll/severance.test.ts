@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { dateOf, dayOf } from '@/format/days';
-import { life, SEEDED } from '@/testing/arbitraries';
-import { at, hourly, planOf, SALARIED, savedData } from '@/testing/samples';
+import { life, SEEDED } from '@/tests/support/arbitraries';
+import { at, hourly, planOf, SALARIED, savedData } from '@/tests/support/samples';
+import { dateOf, dayOf } from '@/units/days';
 
 import { goalAbove } from './goals';
 import { withoutEntry, withStartDate } from './history';

@@ -1,5 +1,5 @@
 import { DAYS_PER_YEAR } from '@/constants/law';
-import type { Day } from '@/format/days';
+import type { Day } from '@/units/days';
 
 import { type Accrual, accrualOn } from './accrual';
 import { firstYearLength } from './calendar';

@@ -1,6 +1,6 @@
 import { type Bands, RETIREMENT_TAX } from '@/constants/law';
-import { dayAt } from '@/format/days';
-import { cut } from '@/format/rounding';
+import { dayAt } from '@/units/days';
+import { cut } from '@/units/rounding';
 
 import type { Accrual } from './accrual';
 import { anniversary, wholeYearsBetween } from './calendar';

@@ -6,8 +6,8 @@ import {
   PAID_HOURS_PER_MONTH,
   QUALIFYING_WEEKLY_HOURS,
 } from '@/constants/law';
-import { type Day, partsOf } from '@/format/days';
 import type { AdvancedSettings, Pay, PayType } from '@/models/stored';
+import { type Day, partsOf } from '@/units/days';
 
 export function payTypeOf(pay: Pay): PayType {
   return pay.monthlyAmount === null ? 'hourly' : 'monthly';

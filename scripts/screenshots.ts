@@ -1,7 +1,7 @@
 import { chromium } from '@playwright/test';
 
 import type { ThemeChoice } from '@/models/stored';
-import { NOON, type Sample, SALARIED, savedData, storedPairs } from '@/testing/samples';
+import { NOON, type Sample, SALARIED, savedData, storedPairs } from '@/tests/support/samples';
 
 import { launchOptions } from './browser';
 import { serveFolder } from './serve';

@@ -1,7 +1,7 @@
 import { DEFAULTS } from '@/models/stored';
-import version1 from '@/testing/fixtures/storedVersion1.json';
-import { phone } from '@/testing/phone';
-import { at, SALARIED, savedData, storedPairs } from '@/testing/samples';
+import version1 from '@/tests/fixtures/storedVersion1.json';
+import { phone } from '@/tests/support/phone';
+import { at, SALARIED, savedData, storedPairs } from '@/tests/support/samples';
 
 import {
   newEntry,

@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
 
-import { dayAt, midnight } from '@/format/days';
 import { t } from '@/locales/i18n';
 import type { SavedData } from '@/models/stored';
 import { checkLogAt, growthSince } from '@/payroll/lastCheck';
@@ -9,6 +8,7 @@ import { afterEdit, afterWaiting, crossings } from '@/payroll/milestones';
 import { buildPlan } from '@/payroll/plan';
 import { analytics } from '@/services/analytics';
 import * as storage from '@/services/storage';
+import { dayAt, midnight } from '@/units/days';
 
 import { currentInstant } from './clock';
 import { eraseOutside, refreshOutside } from './outside';

@@ -7,9 +7,9 @@ import { TextInput, TouchableRipple } from 'react-native-paper';
 import { Inert } from '@/components/layouts/Inert';
 import { EARLIEST_YEAR } from '@/constants/limits';
 import { formatDay } from '@/format/dates';
-import { dateOf, dayAt, dayFromParts, dayOf, midnight } from '@/format/days';
 import { useToday } from '@/hooks/useFigures';
 import { usePalette } from '@/hooks/usePalette';
+import { dateOf, dayAt, dayFromParts, dayOf, midnight } from '@/units/days';
 
 import type { DateInputProps } from './dateInputProps';
 import { OutlinedInput } from './OutlinedInput';

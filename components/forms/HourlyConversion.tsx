@@ -7,11 +7,11 @@ import { Notice } from '@/components/layouts/Notice';
 import { FULL_WEEK_HOURS } from '@/constants/law';
 import { RADIUS } from '@/constants/layout';
 import { formatWon } from '@/format/amounts';
-import type { Day } from '@/format/days';
 import { formatConversion } from '@/format/pay';
 import { usePalette } from '@/hooks/usePalette';
 import type { Pay } from '@/models/stored';
 import { countsAsService, holidayHours, missedMinimumWage, monthlyAmount } from '@/payroll/wage';
+import type { Day } from '@/units/days';
 
 interface Props {
   pay: Pay & { monthlyAmount: null };

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { Day } from '@/format/days';
 import { read } from '@/format/fields';
 import { payFields, type PayText } from '@/format/pay';
 import { PAY_TYPES } from '@/models/stored';
+import type { Day } from '@/units/days';
 
 import { ChoiceField } from './ChoiceCards';
 import { HourlyConversion } from './HourlyConversion';

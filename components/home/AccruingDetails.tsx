@@ -8,12 +8,12 @@ import { Caption } from '@/components/layouts/Copy';
 import { LedgerLine } from '@/components/layouts/LedgerLine';
 import { Ruled } from '@/components/layouts/Ruled';
 import { formatDays } from '@/format/amounts';
-import type { Day } from '@/format/days';
 import { useAmounts } from '@/hooks/useAmounts';
 import { useGoal } from '@/hooks/useGoal';
 import type { Accrual } from '@/payroll/accrual';
 import type { Plan } from '@/payroll/plan';
 import { midnightStep } from '@/payroll/severance';
+import type { Day } from '@/units/days';
 
 interface Props {
   plan: Plan;

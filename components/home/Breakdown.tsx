@@ -9,12 +9,11 @@ import { Ruled } from '@/components/layouts/Ruled';
 import { LinkRow } from '@/components/lists/LinkRow';
 import { CARD_GAP, CARD_PADDING } from '@/constants/layout';
 import { formatInstant } from '@/format/dates';
+import { workedSums } from '@/format/workedSums';
 import { useAmounts } from '@/hooks/useAmounts';
 import { useNow } from '@/hooks/useFigures';
 import type { DayFigures } from '@/payroll/figures';
 import type { Plan } from '@/payroll/plan';
-
-import { workedSums } from './workedSums';
 
 interface Props {
   figures: DayFigures;

@@ -7,7 +7,6 @@ import { IconAction } from '@/components/layouts/Buttons';
 import { Caption, Copy } from '@/components/layouts/Copy';
 import { RADIUS } from '@/constants/layout';
 import { formatDay } from '@/format/dates';
-import { dayOf, partsOf } from '@/format/days';
 import { formatPay } from '@/format/pay';
 import { useAmounts } from '@/hooks/useAmounts';
 import type { HistoryRow } from '@/hooks/useHistory';
@@ -15,6 +14,7 @@ import { useCramped } from '@/hooks/useLayout';
 import { usePalette } from '@/hooks/usePalette';
 import type { SalaryEntry } from '@/models/stored';
 import { countsAsService, monthlyAmount } from '@/payroll/wage';
+import { dayOf, partsOf } from '@/units/days';
 
 import { SwipeToDelete } from './SwipeToDelete';
 

@@ -11,7 +11,6 @@ import { Scroller } from '@/components/layouts/Scroller';
 import { GUTTER, PHONE_SHORT_SIDE } from '@/constants/layout';
 import { formatWon } from '@/format/amounts';
 import { formatDay } from '@/format/dates';
-import { dayAt } from '@/format/days';
 import { milestoneLines } from '@/format/milestones';
 import { useMotion } from '@/hooks/useAccessibility';
 import { useAmounts } from '@/hooks/useAmounts';
@@ -20,6 +19,7 @@ import type { Milestone } from '@/models/stored';
 import { spanOn } from '@/payroll/plan';
 import { cards } from '@/services/sharing';
 import { useReady } from '@/stores/saved';
+import { dayAt } from '@/units/days';
 
 import { Confetti } from './Confetti';
 import { MilestoneCard } from './MilestoneCard';

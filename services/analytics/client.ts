@@ -1,5 +1,5 @@
-import type { Consent } from '@/models/stored';
 import type { RouteName } from '@/models/routes';
+import type { Consent } from '@/models/stored';
 
 /** Every event there is. No property can hold an amount, a date or free text. */
 export type UsageEvent =

@@ -1,10 +1,10 @@
 import { setHours } from 'date-fns/setHours';
 
-import { dayAt, midnight } from '@/format/days';
 import { milestoneLines } from '@/format/milestones';
 import type { SavedData } from '@/models/stored';
 import { type Crossing, crossings, MARKS } from '@/payroll/milestones';
 import type { Plan } from '@/payroll/plan';
+import { dayAt, midnight } from '@/units/days';
 
 import { notifier } from '.';
 

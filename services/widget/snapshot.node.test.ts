@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 
-import { dayAt } from '@/format/days';
 import { i18n } from '@/locales/i18n';
 import { figuresOn } from '@/payroll/figures';
 import { valueAt } from '@/payroll/line';
 import { counterAt } from '@/payroll/severance';
-import { life, SEEDED } from '@/testing/arbitraries';
-import { at, planOf, SALARIED, savedData } from '@/testing/samples';
+import { life, SEEDED } from '@/tests/support/arbitraries';
+import { at, planOf, SALARIED, savedData } from '@/tests/support/samples';
+import { dayAt } from '@/units/days';
 
 import { buildSnapshot } from './snapshot';
 

@@ -1,6 +1,5 @@
 import { paletteFor } from '@/constants/themes';
 import { MASK } from '@/format/amounts';
-import { dayAt } from '@/format/days';
 import { severanceHeadline } from '@/format/severance';
 import { t } from '@/locales/i18n';
 import type { Profile } from '@/models/stored';
@@ -9,6 +8,7 @@ import { type DayFigures, figuresOn } from '@/payroll/figures';
 import { valueAt } from '@/payroll/line';
 import type { Plan } from '@/payroll/plan';
 import { counterAt } from '@/payroll/severance';
+import { dayAt } from '@/units/days';
 
 const SNAPSHOT_DAYS = 400;
 

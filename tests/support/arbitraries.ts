@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { dateOf, dayOf, midnight } from '@/format/days';
+import { dateOf, dayOf, midnight } from '@/units/days';
 
 export const SEEDED = { seed: 20270106, numRuns: 150 };
 

@@ -9,7 +9,7 @@ import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage } from '@ast-grep/napi';
 
 import { buildSnapshot } from '@/services/widget/snapshot';
-import { NOON, planOf, SALARIED, savedData } from '@/testing/samples';
+import { NOON, planOf, SALARIED, savedData } from '@/tests/support/samples';
 
 const scratch = mkdtempSync(join(tmpdir(), 'chagok-'));
 after(() => rmSync(scratch, { recursive: true }));

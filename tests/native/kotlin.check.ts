@@ -5,13 +5,13 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 
 import { formatNumber } from '@/format/amounts';
-import { dayAt } from '@/format/days';
 import { figuresOn } from '@/payroll/figures';
 import { valueAt } from '@/payroll/line';
 import { counterAt } from '@/payroll/severance';
 import { buildSnapshot } from '@/services/widget/snapshot';
-import { life, SEEDED } from '@/testing/arbitraries';
-import { planOf, savedData } from '@/testing/samples';
+import { life, SEEDED } from '@/tests/support/arbitraries';
+import { planOf, savedData } from '@/tests/support/samples';
+import { dayAt } from '@/units/days';
 
 const JAR = '.cache/segments.jar';
 const SOURCES = [

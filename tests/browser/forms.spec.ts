@@ -1,4 +1,4 @@
-import { longHistory, SALARIED } from '@/testing/samples';
+import { longHistory, SALARIED } from '@/tests/support/samples';
 
 import { expect, test } from './support/app';
 

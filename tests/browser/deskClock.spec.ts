@@ -1,4 +1,4 @@
-import { SALARIED } from '@/testing/samples';
+import { SALARIED } from '@/tests/support/samples';
 
 import { expect, test } from './support/app';
 

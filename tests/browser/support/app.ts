@@ -2,7 +2,7 @@ import { expect, test as base } from '@playwright/test';
 
 import { en } from '@/locales/en';
 import { ko } from '@/locales/ko';
-import { savedData, storedPairs } from '@/testing/samples';
+import { savedData, storedPairs } from '@/tests/support/samples';
 
 import { installDevices } from './devices';
 

@@ -1,8 +1,3 @@
-import { formatDays, formatDecimal, formatNumber, type WonFormat } from '@/format/amounts';
-import { formatDay, formatDayRange } from '@/format/dates';
-import { dayAt } from '@/format/days';
-import { formatConversion } from '@/format/pay';
-import { severanceHeadline } from '@/format/severance';
 import { t } from '@/locales/i18n';
 import type { Accrual } from '@/payroll/accrual';
 import type { Contributions } from '@/payroll/contributions';
@@ -11,6 +6,12 @@ import { valueAt } from '@/payroll/line';
 import { earnedIn, workedMs } from '@/payroll/monthPay';
 import { type Plan, spanOn } from '@/payroll/plan';
 import { holidayHours, workingDayHours } from '@/payroll/wage';
+import { dayAt } from '@/units/days';
+
+import { formatDays, formatDecimal, formatNumber, type WonFormat } from './amounts';
+import { formatDay, formatDayRange } from './dates';
+import { formatConversion } from './pay';
+import { severanceHeadline } from './severance';
 
 interface Sum {
   label: string;

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ConsentBoxes } from '@/components/forms/ConsentBoxes';
 import { Group } from '@/components/forms/Group';
-import { Copy } from '@/components/layouts/Copy';
 import { Page } from '@/components/layouts/Pages';
+import { ThemedText } from '@/components/layouts/ThemedText';
 import { useConsent } from '@/hooks/useConsent';
 
 export function AboutScreen(): ReactElement {
@@ -12,7 +12,7 @@ export function AboutScreen(): ReactElement {
   const consent = useConsent();
   const section = (topic: 'device' | 'limits' | 'fonts'): ReactElement => (
     <Group legend={t(`about.${topic}`)}>
-      <Copy>{t(`about.${topic}Text`)}</Copy>
+      <ThemedText>{t(`about.${topic}Text`)}</ThemedText>
     </Group>
   );
   return (

@@ -7,8 +7,8 @@ import { DateField } from '@/components/forms/DateField';
 import { Group } from '@/components/forms/Group';
 import { NumberField } from '@/components/forms/NumberField';
 import { SwitchRow } from '@/components/forms/ToggleRows';
-import { Caption } from '@/components/layouts/Copy';
 import { FormPage } from '@/components/layouts/Pages';
+import { Caption } from '@/components/layouts/ThemedText';
 import { useAdvancedForm } from '@/hooks/useAdvancedForm';
 import { PENSION_TYPES } from '@/models/stored';
 

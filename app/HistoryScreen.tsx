@@ -4,9 +4,9 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Caption } from '@/components/layouts/Copy';
-import { Ground } from '@/components/layouts/Ground';
+import { Backdrop } from '@/components/layouts/Backdrop';
 import { StorageNotice } from '@/components/layouts/StorageNotice';
+import { Caption } from '@/components/layouts/ThemedText';
 import { EntryRow } from '@/components/lists/EntryRow';
 import { Header } from '@/components/navigation/Header';
 import { GUTTER } from '@/constants/layout';
@@ -23,7 +23,7 @@ export function HistoryScreen(): ReactElement {
   const { bottom, right } = useSafeAreaInsets();
   const { primary, onPrimary } = usePalette();
   return (
-    <Ground>
+    <Backdrop>
       <Header title={t('screen.History')} />
       <FlatList
         role="main"
@@ -54,7 +54,7 @@ export function HistoryScreen(): ReactElement {
           { bottom: bottom + GUTTER, right: right + GUTTER, backgroundColor: primary },
         ]}
       />
-    </Ground>
+    </Backdrop>
   );
 }
 

@@ -8,8 +8,8 @@ import { DateField } from '@/components/forms/DateField';
 import { PayAmountFields, PayTypeField } from '@/components/forms/PayFields';
 import { ButtonRow, TextButton } from '@/components/layouts/Buttons';
 import { Card } from '@/components/layouts/Card';
-import { Caption, Copy } from '@/components/layouts/Copy';
 import { Scroller } from '@/components/layouts/Scroller';
+import { Caption, ThemedText } from '@/components/layouts/ThemedText';
 import { WelcomeBanner } from '@/components/layouts/WelcomeBanner';
 import { GUTTER } from '@/constants/layout';
 import { useBackKey } from '@/hooks/useBackKey';
@@ -37,9 +37,9 @@ export function OnboardingScreen(): ReactElement {
     <Scroller banner={<WelcomeBanner />} footer={buttons} maxWidth={480} step={step}>
       <Card testID="onboarding" style={{ gap: GUTTER }}>
         <Progress label={position} percent={(number / STEPS.length) * 100} />
-        <Copy role="heading" aria-level={2} aria-live="polite" variant="titleLarge">
+        <ThemedText role="heading" aria-level={2} aria-live="polite" variant="titleLarge">
           {t(`onboarding.${step}`)}
-        </Copy>
+        </ThemedText>
         <FormProvider {...form}>
           {step === 'payType' && <PayTypeField />}
           {step === 'startDate' && (

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/layouts/Card';
-import { Copy } from '@/components/layouts/Copy';
 import { Scroller } from '@/components/layouts/Scroller';
+import { ThemedText } from '@/components/layouts/ThemedText';
 import { WelcomeBanner } from '@/components/layouts/WelcomeBanner';
 
 export function UpdateScreen(): ReactElement {
@@ -11,10 +11,10 @@ export function UpdateScreen(): ReactElement {
   return (
     <Scroller banner={<WelcomeBanner />}>
       <Card>
-        <Copy role="heading" aria-level={2} variant="titleLarge">
+        <ThemedText role="heading" aria-level={2} variant="titleLarge">
           {t('storage.newerTitle')}
-        </Copy>
-        <Copy>{t('storage.newerBody')}</Copy>
+        </ThemedText>
+        <ThemedText>{t('storage.newerBody')}</ThemedText>
       </Card>
     </Scroller>
   );

@@ -15,7 +15,7 @@ import { payTypeOf } from '@/payroll/wage';
 import { analytics } from '@/services/analytics';
 
 import { currentInstant } from './clock';
-import { begin, edit } from './ledger';
+import { startWith, edit } from './ledger';
 
 const timestamp = (): string => new Date(currentInstant()).toISOString();
 
@@ -35,7 +35,7 @@ function answered({ collection, overseasTransfer }: ConsentBoxes): Consent {
 }
 
 export async function onboard(pay: Pay, startDate: string, boxes: ConsentBoxes): Promise<void> {
-  const saving = begin({
+  const saving = startWith({
     ...DEFAULTS,
     profile: {
       id: randomUUID(),

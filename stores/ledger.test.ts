@@ -11,9 +11,9 @@ import {
   saveEntry,
   savePreferences,
 } from './edits';
-import { check, eraseAll, load, save } from './ledger';
-import { refreshOutside } from './outside';
+import { logCheck, eraseAll, load, save } from './ledger';
 import { useSaved } from './saved';
+import { refreshWidgetsAndAlerts } from './widgetsAndAlerts';
 
 const monthly = (monthlyAmount) => ({ monthlyAmount, hourlyWage: null, weeklyHours: null });
 const NO_CONSENT = { collection: false, overseasTransfer: false };
@@ -86,14 +86,14 @@ describe.each(['{"version":1,"data":', '{"version":1,"data":{"id":7}}', 'null', 
 
 test('a lost milestone list repeats no celebration', async () => {
   await restart([...stored(), ['sst.milestones', '[']]);
-  await check('opening');
+  await logCheck('opening');
   expect(state().data.milestones.map(({ celebrated }) => celebrated)).toEqual([true, true]);
 });
 
 test.each(Object.keys(version1))('a newer format in %s is left untouched', async (key) => {
   const pairs = [...new Map([...stored(), [key, '{"version":2,"data":"new"}']])];
   await restart(pairs);
-  await check('opening');
+  await logCheck('opening');
   expect([state().status, [...phone.storage]]).toEqual(['newer', pairs]);
 });
 
@@ -177,10 +177,10 @@ describe('a failure at each write', () => {
 test('deleting clears every key of the app, the widgets, the notifications and the card', async () => {
   await restart([...stored(), ['sst.setAside.profile.1', 'old'], ['neighbour', 'stays']]);
   phone.files.set('file:///cache/chagok-card.png', 'png');
-  await refreshOutside();
+  await refreshWidgetsAndAlerts();
   expect([phone.snapshot.theme, phone.notifications.size]).toEqual(['flip', 1]);
   await eraseAll();
-  await check('leaving');
+  await logCheck('leaving');
   expect([
     [...phone.storage.keys()],
     phone.snapshot,
@@ -191,10 +191,10 @@ test('deleting clears every key of the app, the widgets, the notifications and t
 
 test('an edit never reads as earnings', async () => {
   await restart(storedPairs(savedData(SALARIED)));
-  await check('opening');
+  await logCheck('opening');
   await saveEntry({ ...state().data.salaryEntries[0], monthlyAmount: 9_000_000 });
   await restart();
-  await check('opening');
+  await logCheck('opening');
   expect(state().growth).toEqual([]);
   expect(state().data.milestones.filter(({ celebrated }) => !celebrated)).toEqual([]);
 });
@@ -202,7 +202,7 @@ test('an edit never reads as earnings', async () => {
 test('notifications follow the real crossings, in daytime, and hide amounts', async () => {
   await restart(storedPairs(savedData({ entries: [{ from: '2026-03-01', monthly: 6_000_000 }] })));
   await savePreferences({ notifyMilestones: true });
-  await refreshOutside();
+  await refreshWidgetsAndAlerts();
   expect([...phone.notifications.values()]).toEqual([
     {
       at: at('2027-03-01T09:00:00'),
@@ -213,10 +213,10 @@ test('notifications follow the real crossings, in daytime, and hide amounts', as
   ]);
 
   await savePreferences({ hideAmounts: true });
-  await refreshOutside();
+  await refreshWidgetsAndAlerts();
   expect([...phone.notifications.values()].map(({ text }) => text).join()).not.toMatch(/\d/);
 
   await savePreferences({ notifyMilestones: false });
-  await refreshOutside();
+  await refreshWidgetsAndAlerts();
   expect(phone.notifications.size).toBe(0);
 });

@@ -11,9 +11,9 @@ import * as storage from '@/services/storage';
 import { dayAt, midnight } from '@/units/days';
 
 import { currentInstant } from './clock';
-import { eraseOutside, refreshOutside } from './outside';
 import { toast } from './prompts';
 import { type Ready, type Saved, useSaved } from './saved';
+import { clearWidgetsAndAlerts, refreshWidgetsAndAlerts } from './widgetsAndAlerts';
 
 const inTurn = pLimit(1);
 
@@ -25,7 +25,7 @@ function ready(): Ready | null {
   return saved.status === 'ready' ? saved : null;
 }
 
-function show(saved: Saved): void {
+function publish(saved: Saved): void {
   analytics.setConsent(saved.status === 'ready' ? saved.data.consent : null);
   useSaved.setState(saved, true);
 }
@@ -56,7 +56,7 @@ function caughtUp(state: Ready, now: number): Ready {
 
 function commit(state: Ready, now: number): Promise<boolean> {
   watchFrom(state, now);
-  show(state);
+  publish(state);
   return save();
 }
 
@@ -72,7 +72,7 @@ async function commitEdit(state: Ready, payChanged: boolean, now: number): Promi
   const saved = await commitAndLog(withData(state, { milestones }), now);
   // The inline error stands at the top of the page, which may be scrolled away.
   if (!saved) toast(t('storage.notSaved'));
-  void refreshOutside();
+  void refreshWidgetsAndAlerts();
   return saved;
 }
 
@@ -87,7 +87,7 @@ export function save(): Promise<boolean> {
     );
     const state = ready();
     if (state?.saveFailed && !saveFailed) toast(t('storage.saved'));
-    if (state && state.saveFailed !== saveFailed) show({ ...state, saveFailed });
+    if (state && state.saveFailed !== saveFailed) publish({ ...state, saveFailed });
     return !saveFailed;
   });
 }
@@ -96,14 +96,14 @@ export function load(): Promise<void> {
   return inTurn(async () => {
     if (ready()?.saveFailed) return;
     const loaded = await storage.load();
-    if (loaded.status !== 'ready') return show(loaded);
+    if (loaded.status !== 'ready') return publish(loaded);
     const { checkLog, profile } = loaded.data;
     watched = { since: Date.parse(checkLog?.lastOpenedAt ?? profile.createdAt), until: 0 };
-    show(opened(loaded.data, loaded.advancedReset));
+    publish(opened(loaded.data, loaded.advancedReset));
   });
 }
 
-export function begin(data: SavedData): Promise<boolean> {
+export function startWith(data: SavedData): Promise<boolean> {
   return commitEdit(opened(data), true, currentInstant());
 }
 
@@ -126,7 +126,7 @@ export async function edit(change: (data: SavedData) => SavedData): Promise<bool
 }
 
 /** Logs a check. On opening, it first notes what grew since the one before. */
-export async function check(moment: 'opening' | 'leaving'): Promise<void> {
+export async function logCheck(moment: 'opening' | 'leaving'): Promise<void> {
   const state = ready();
   if (!state) return;
   const now = currentInstant();
@@ -148,12 +148,12 @@ export function followClock(now: number): void {
 export function eraseAll(): Promise<boolean> {
   return inTurn(async () => {
     try {
-      await eraseOutside();
+      await clearWidgetsAndAlerts();
       await storage.erase();
     } catch {
       return false;
     }
-    show({ status: 'empty' });
+    publish({ status: 'empty' });
     return true;
   });
 }

@@ -3,24 +3,24 @@ import { followSystemLanguage } from '@/services/language';
 import { watchOtherWindows } from '@/services/storage/otherWindows';
 
 import { startClock, useClock, useInFront } from './clock';
-import { check, followClock, load } from './ledger';
-import { refreshOutside, reportOpening } from './outside';
+import { logCheck, followClock, load } from './ledger';
+import { refreshWidgetsAndAlerts, reportOpening } from './widgetsAndAlerts';
 
 // The widgets' snapshot waits until the first numbers are on screen.
-const OUTSIDE_DELAY_MS = 1_000;
+const WIDGET_DELAY_MS = 1_000;
 
-let outsideTimer: ReturnType<typeof setTimeout> | undefined;
+let widgetTimer: ReturnType<typeof setTimeout> | undefined;
 
 function open(): void {
   followSystemLanguage();
-  void check('opening');
+  void logCheck('opening');
   void reportOpening();
-  clearTimeout(outsideTimer);
-  outsideTimer = setTimeout(refreshOutside, OUTSIDE_DELAY_MS);
+  clearTimeout(widgetTimer);
+  widgetTimer = setTimeout(refreshWidgetsAndAlerts, WIDGET_DELAY_MS);
 }
 
 function leave(): void {
-  void check('leaving');
+  void logCheck('leaving');
   void analytics.flush();
 }
 
@@ -37,7 +37,7 @@ export function startApp(): () => void {
     useClock.subscribe(({ now }) => followClock(now)),
     useInFront.subscribe((inFront) => (inFront ? open() : leave())),
     watchOtherWindows(load),
-    () => clearTimeout(outsideTimer),
+    () => clearTimeout(widgetTimer),
   ];
   void loadAndOpen();
   return () => stops.forEach((stop) => stop());

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Copy } from '@/components/layouts/Copy';
 import { LedgerLine } from '@/components/layouts/LedgerLine';
+import { ThemedText } from '@/components/layouts/ThemedText';
 import type { Tone } from '@/constants/themes';
 import { formatNumber, MASK } from '@/format/amounts';
 import { useAmounts } from '@/hooks/useAmounts';
@@ -27,13 +27,13 @@ export function LiveLine({ label, line, note, tone, testID }: Props): ReactEleme
   const [before, after] = [t('unit.wonBefore'), t('unit.wonAfter')];
   const value = (
     <Spoken label={label} line={line}>
-      <Copy variant="titleSmall" tone={tone} testID={testID} maxFontSizeMultiplier={1.3}>
+      <ThemedText variant="titleSmall" tone={tone} testID={testID} maxFontSizeMultiplier={1.3}>
         {hidden ? (
           MASK
         ) : (
           <Ticker read={(now) => before + formatNumber(valueAt(line, now)) + after} />
         )}
-      </Copy>
+      </ThemedText>
     </Spoken>
   );
   return <LedgerLine label={label} note={note} tone={tone} value={value} />;

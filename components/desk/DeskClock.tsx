@@ -4,7 +4,7 @@ import { type ReactElement, useEffect } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Ground } from '@/components/layouts/Ground';
+import { Backdrop } from '@/components/layouts/Backdrop';
 import { useBackKey } from '@/hooks/useBackKey';
 import { useDeskControls } from '@/hooks/useDeskControls';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
@@ -31,7 +31,7 @@ export function DeskClock(): ReactElement {
   const bottom = Math.max(insets.bottom, MARGIN.end);
 
   return (
-    <Ground role="main" testID="desk-clock">
+    <Backdrop role="main" testID="desk-clock">
       <StatusBar hidden />
       <NavigationBar hidden />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.fill}>
@@ -46,7 +46,7 @@ export function DeskClock(): ReactElement {
         </Pressable>
       </ScrollView>
       {controls.dimmed && <View style={[styles.shade, { opacity: controls.shown ? 0.3 : 0.65 }]} />}
-    </Ground>
+    </Backdrop>
   );
 }
 

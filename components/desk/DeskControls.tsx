@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Toggle } from '@/components/forms/Toggle';
-import { Copy } from '@/components/layouts/Copy';
 import { Glyph, type GlyphName } from '@/components/layouts/Glyph';
+import { ThemedText } from '@/components/layouts/ThemedText';
 import { TOUCH_TARGET } from '@/constants/layout';
 import { useAmounts } from '@/hooks/useAmounts';
 import type { DeskControlsState } from '@/hooks/useDeskControls';
@@ -29,14 +29,14 @@ export function DeskControls(controls: DeskControlsState): ReactElement {
     >
       <View style={styles.content}>
         <Glyph name={icon} color={on ? palette.onPrimary : palette.onSoft} size={18} />
-        <Copy
+        <ThemedText
           variant="labelMedium"
           tone={on ? 'onPrimary' : 'onSoft'}
           maxFontSizeMultiplier={1.2}
           style={styles.label}
         >
           {label}
-        </Copy>
+        </ThemedText>
       </View>
     </Toggle>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Counter } from '@/components/counters/Counter';
 import { digitSize } from '@/components/counters/digitSize';
 import { LiveProgress } from '@/components/counters/Progress';
-import { Copy } from '@/components/layouts/Copy';
+import { ThemedText } from '@/components/layouts/ThemedText';
 import { FONTS } from '@/constants/fonts';
 import { formatDayRange, formatInstant } from '@/format/dates';
 import { useFigures, useNow } from '@/hooks/useFigures';
@@ -30,19 +30,19 @@ function TimeOfDay({ size, large }: { size: number; large: boolean }): ReactElem
   const timeSize = size * (large ? 2.6 : 1.2);
   return (
     <View style={[styles.time, !large && styles.oneLine]}>
-      <Copy
+      <ThemedText
         allowFontScaling={false}
         style={[font, { fontSize: timeSize, lineHeight: timeSize * 1.2 }]}
       >
         {formatInstant(now, 'time')}
-      </Copy>
-      <Copy
+      </ThemedText>
+      <ThemedText
         tone="quiet"
         allowFontScaling={false}
         style={{ fontSize: size, lineHeight: size * 1.4 }}
       >
         {formatInstant(now, 'weekdayDate')}
-      </Copy>
+      </ThemedText>
     </View>
   );
 }

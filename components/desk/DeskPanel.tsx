@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LINE_HEIGHT } from '@/components/counters/digitSize';
-import { Copy } from '@/components/layouts/Copy';
+import { ThemedText } from '@/components/layouts/ThemedText';
 import { usePalette } from '@/hooks/usePalette';
 
 export interface PanelSize {
@@ -30,16 +30,16 @@ export function DeskPanel({ size, label, note, progress, children }: Props): Rea
   const ruled = name === 'passbook' && [styles.ruled, { borderColor: rule }];
   return (
     <View style={[styles.panel, { width: size.width, gap: size.words * 0.6 }]}>
-      <Copy variant="labelLarge" tone="quiet" allowFontScaling={false} style={words}>
+      <ThemedText variant="labelLarge" tone="quiet" allowFontScaling={false} style={words}>
         {label}
-      </Copy>
+      </ThemedText>
       <View style={[styles.figure, ruled, { height: size.digits * LINE_HEIGHT + 8 }]}>
         {children}
       </View>
       <View style={styles.progress}>{progress}</View>
-      <Copy tone="quiet" allowFontScaling={false} style={words}>
+      <ThemedText tone="quiet" allowFontScaling={false} style={words}>
         {note}
-      </Copy>
+      </ThemedText>
     </View>
   );
 }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconAction } from '@/components/layouts/Buttons';
-import { Caption } from '@/components/layouts/Copy';
 import { Glyph, type GlyphName } from '@/components/layouts/Glyph';
+import { Caption } from '@/components/layouts/ThemedText';
 import { TOUCH_TARGET } from '@/constants/layout';
 import { usePalette } from '@/hooks/usePalette';
 import type { AwakeStatus } from '@/hooks/useScreenAwake';

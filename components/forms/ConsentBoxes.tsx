@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Caption, Copy } from '@/components/layouts/Copy';
 import { Notice } from '@/components/layouts/Notice';
 import { Ruled } from '@/components/layouts/Ruled';
+import { Caption, ThemedText } from '@/components/layouts/ThemedText';
 import { ANALYTICS } from '@/constants/analytics';
 import { formatDays } from '@/format/amounts';
 import type { ConsentBoxes as Boxes } from '@/models/stored';
@@ -35,7 +35,7 @@ export function ConsentBoxes({ value, onChange }: Props): ReactElement {
   ];
   return (
     <>
-      <Copy>{t('consent.both')}</Copy>
+      <ThemedText>{t('consent.both')}</ThemedText>
       <View style={styles.boxes}>
         {(['collection', 'overseasTransfer'] as const).map((box) => (
           <CheckRow
@@ -50,7 +50,7 @@ export function ConsentBoxes({ value, onChange }: Props): ReactElement {
       <Ruled>
         {terms.map(([term, text]) => (
           <View key={term}>
-            <Copy variant="labelMedium">{term}</Copy>
+            <ThemedText variant="labelMedium">{term}</ThemedText>
             <Caption>{text}</Caption>
           </View>
         ))}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Caption } from '@/components/layouts/Copy';
+import { Caption } from '@/components/layouts/ThemedText';
 
 interface Props {
   error: string | undefined;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/layouts/Card';
-import { Copy } from '@/components/layouts/Copy';
+import { ThemedText } from '@/components/layouts/ThemedText';
 import { GUTTER, RADIUS } from '@/constants/layout';
 
 interface Props {
@@ -15,9 +15,15 @@ interface Props {
 export function Group({ legend, flush, children }: Props): ReactElement {
   return (
     <View style={styles.group}>
-      <Copy role="heading" aria-level={2} variant="titleSmall" tone="primary" style={styles.legend}>
+      <ThemedText
+        role="heading"
+        aria-level={2}
+        variant="titleSmall"
+        tone="primary"
+        style={styles.legend}
+      >
         {legend}
-      </Copy>
+      </ThemedText>
       <Card style={[styles.outline, flush && styles.flush]}>{children}</Card>
     </View>
   );

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Caption, Copy } from '@/components/layouts/Copy';
 import { Notice } from '@/components/layouts/Notice';
+import { Caption, ThemedText } from '@/components/layouts/ThemedText';
 import { FULL_WEEK_HOURS } from '@/constants/law';
 import { RADIUS } from '@/constants/layout';
 import { formatWon } from '@/format/amounts';
@@ -25,9 +25,9 @@ export function HourlyConversion({ pay, day }: Props): ReactElement {
     <>
       <View style={[styles.result, { backgroundColor: usePalette().soft }]}>
         <Caption tone="onSoft">{t('hourly.title')}</Caption>
-        <Copy variant="headlineSmall" tone="onSoft" maxFontSizeMultiplier={1.3}>
+        <ThemedText variant="headlineSmall" tone="onSoft" maxFontSizeMultiplier={1.3}>
           {formatWon(monthlyAmount(pay))}
-        </Copy>
+        </ThemedText>
         <Caption tone="onSoft">{formatConversion(pay, holidayHours(pay))}</Caption>
         {pay.weeklyHours > FULL_WEEK_HOURS && (
           <Caption tone="onSoft">{t('hourly.noPremium')}</Caption>

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
-import { Copy } from '@/components/layouts/Copy';
+import { ThemedText } from '@/components/layouts/ThemedText';
 import { useCramped } from '@/hooks/useLayout';
 
 type Props = ComponentProps<typeof TextInput> & { label: string };
@@ -13,9 +13,9 @@ export function OutlinedInput({ label, ...input }: Props): ReactElement {
   return (
     <>
       {cramped && (
-        <Copy aria-hidden tone="quiet" style={styles.label}>
+        <ThemedText aria-hidden tone="quiet" style={styles.label}>
           {label}
-        </Copy>
+        </ThemedText>
       )}
       <TextInput
         mode="outlined"

@@ -3,8 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Caption, Copy } from '@/components/layouts/Copy';
 import { LedgerLine } from '@/components/layouts/LedgerLine';
+import { Caption, ThemedText } from '@/components/layouts/ThemedText';
 import { formatDifference, formatWon } from '@/format/amounts';
 import { formatDay } from '@/format/dates';
 import type { EntryPreview, EntryText } from '@/hooks/useEntryForm';
@@ -20,7 +20,7 @@ function Compared(props: Comparison & { title: string; testID: string }): ReactE
   const { t } = useTranslation();
   return (
     <View testID={props.testID} style={styles.lines}>
-      <Copy variant="titleSmall">{props.title}</Copy>
+      <ThemedText variant="titleSmall">{props.title}</ThemedText>
       <LedgerLine label={t('preview.before')} value={formatWon(props.before)} />
       <LedgerLine label={t('preview.after')} value={formatWon(props.after)} />
       <LedgerLine

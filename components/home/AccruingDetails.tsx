@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { LiveLine } from '@/components/counters/LiveLine';
 import { LiveProgress } from '@/components/counters/Progress';
-import { Caption } from '@/components/layouts/Copy';
 import { LedgerLine } from '@/components/layouts/LedgerLine';
 import { Ruled } from '@/components/layouts/Ruled';
+import { Caption } from '@/components/layouts/ThemedText';
 import { formatDays } from '@/format/amounts';
 import { useAmounts } from '@/hooks/useAmounts';
 import { useGoal } from '@/hooks/useGoal';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/layouts/Card';
-import { Caption } from '@/components/layouts/Copy';
 import { LedgerLine } from '@/components/layouts/LedgerLine';
 import { Ruled } from '@/components/layouts/Ruled';
+import { Caption } from '@/components/layouts/ThemedText';
 import { LinkRow } from '@/components/lists/LinkRow';
 import { CARD_GAP, CARD_PADDING } from '@/constants/layout';
 import { formatInstant } from '@/format/dates';

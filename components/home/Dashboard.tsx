@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconAction } from '@/components/layouts/Buttons';
-import { Caption } from '@/components/layouts/Copy';
 import { Notice } from '@/components/layouts/Notice';
 import { Page } from '@/components/layouts/Pages';
+import { Caption } from '@/components/layouts/ThemedText';
 import { GUTTER, MAX_WIDTH } from '@/constants/layout';
 import { useAmounts } from '@/hooks/useAmounts';
 import { useFigures } from '@/hooks/useFigures';

@@ -6,8 +6,8 @@ import { Counter } from '@/components/counters/Counter';
 import { digitSize } from '@/components/counters/digitSize';
 import { LiveLine } from '@/components/counters/LiveLine';
 import { LiveProgress } from '@/components/counters/Progress';
-import { Caption, Copy } from '@/components/layouts/Copy';
 import { LedgerLine } from '@/components/layouts/LedgerLine';
+import { Caption, ThemedText } from '@/components/layouts/ThemedText';
 import { CARD_GAP, RADIUS } from '@/constants/layout';
 import { formatDayRange } from '@/format/dates';
 import { useAmounts } from '@/hooks/useAmounts';
@@ -35,9 +35,9 @@ export function PayCard({ figures: { period, pay }, span, width }: Props): React
   return (
     <View style={[styles.card, { backgroundColor: palette.hero }]}>
       <View style={styles.spread}>
-        <Copy variant="labelLarge" tone="onHero">
+        <ThemedText variant="labelLarge" tone="onHero">
           {t('pay.title')}
-        </Copy>
+        </ThemedText>
         <Caption tone="onHero" testID="period-label">
           {formatDayRange(period)}
         </Caption>
@@ -77,9 +77,9 @@ export function PayCard({ figures: { period, pay }, span, width }: Props): React
         {(['second', 'hour', 'day'] as const).map((unit) => (
           <View key={unit} style={styles.rate}>
             <Caption tone="onHero">{t(`pay.${unit}`)}</Caption>
-            <Copy variant="titleSmall" tone="onHero">
+            <ThemedText variant="titleSmall" tone="onHero">
               {won(rates[unit], unit === 'second' ? 2 : 0)}
-            </Copy>
+            </ThemedText>
           </View>
         ))}
       </View>

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { Counter, StillFigure } from '@/components/counters/Counter';
 import { countdownSize, digitSize } from '@/components/counters/digitSize';
 import { Card } from '@/components/layouts/Card';
-import { Caption, Copy } from '@/components/layouts/Copy';
 import { Notice } from '@/components/layouts/Notice';
+import { Caption, ThemedText } from '@/components/layouts/ThemedText';
 import { CARD_PADDING } from '@/constants/layout';
 import { formatDays } from '@/format/amounts';
 import { formatDay } from '@/format/dates';
@@ -57,13 +57,13 @@ export function SeveranceCard({ figures: { day, severance }, plan, width }: Prop
 
   return (
     <Card style={styles.card}>
-      <Copy variant="labelLarge" tone="quiet">
+      <ThemedText variant="labelLarge" tone="quiet">
         {label}
-      </Copy>
+      </ThemedText>
       {severance.state === 'prehire' && (
         <>
           {countdown('prehire-countdown')}
-          <Copy>{t('severance.startsOn', { date: formatDay(plan.startDay) })}</Copy>
+          <ThemedText>{t('severance.startsOn', { date: formatDay(plan.startDay) })}</ThemedText>
           {severance.underHours ? <UnderHoursBanner keptDays={0} /> : <UnlockOutlook plan={plan} />}
         </>
       )}

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/layouts/Card';
-import { Caption, Copy } from '@/components/layouts/Copy';
 import { LedgerLine } from '@/components/layouts/LedgerLine';
 import { Ruled } from '@/components/layouts/Ruled';
+import { Caption, ThemedText } from '@/components/layouts/ThemedText';
 import { RETIREMENT_TAX } from '@/constants/law';
 import { useAmounts } from '@/hooks/useAmounts';
 import { useNow } from '@/hooks/useFigures';
@@ -17,9 +17,9 @@ export function TaxCard({ accrual }: { accrual: Accrual }): ReactElement {
   const tax = taxAt(accrual, useNow(60));
   return (
     <Card>
-      <Copy variant="labelLarge" tone="quiet">
+      <ThemedText variant="labelLarge" tone="quiet">
         {t('tax.title')}
-      </Copy>
+      </ThemedText>
       <Ruled>
         <LedgerLine label={t('tax.income')} value={won(tax.incomeTax)} />
         <LedgerLine label={t('tax.local')} value={won(tax.localTax)} />

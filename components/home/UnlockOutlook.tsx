@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Caption } from '@/components/layouts/Copy';
 import { LedgerLine } from '@/components/layouts/LedgerLine';
 import { Ruled } from '@/components/layouts/Ruled';
+import { Caption } from '@/components/layouts/ThemedText';
 import { formatDay } from '@/format/dates';
 import { useAmounts } from '@/hooks/useAmounts';
 import type { Plan } from '@/payroll/plan';

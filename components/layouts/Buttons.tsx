@@ -6,8 +6,8 @@ import { CARD_GAP, RADIUS, TOUCH_TARGET } from '@/constants/layout';
 import type { Tone } from '@/constants/themes';
 import { usePalette } from '@/hooks/usePalette';
 
-import { Copy } from './Copy';
 import { Glyph, type GlyphName } from './Glyph';
+import { ThemedText } from './ThemedText';
 
 interface Props {
   label: string;
@@ -31,14 +31,14 @@ export function TextButton(props: Props & { filled?: boolean }): ReactElement {
       onPress={onPress}
       style={[styles.button, colors]}
     >
-      <Copy
+      <ThemedText
         variant="titleSmall"
         tone={filled ? 'onPrimary' : tone}
         maxFontSizeMultiplier={2}
         style={styles.label}
       >
         {label}
-      </Copy>
+      </ThemedText>
     </TouchableRipple>
   );
 }

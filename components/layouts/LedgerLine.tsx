@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/themes';
 
-import { Caption, Copy } from './Copy';
+import { Caption, ThemedText } from './ThemedText';
 
 interface Props {
   label: string;
@@ -19,13 +19,13 @@ export function LedgerLine({ label, value, note, tone, testID }: Props): ReactEl
   return (
     <View style={styles.entry}>
       <View style={styles.line}>
-        <Copy tone={tone ?? 'quiet'} style={styles.label}>
+        <ThemedText tone={tone ?? 'quiet'} style={styles.label}>
           {label}
-        </Copy>
+        </ThemedText>
         {typeof value === 'string' ? (
-          <Copy variant="titleSmall" tone={tone} testID={testID} style={styles.value}>
+          <ThemedText variant="titleSmall" tone={tone} testID={testID} style={styles.value}>
             {value}
-          </Copy>
+          </ThemedText>
         ) : (
           value
         )}

@@ -4,8 +4,8 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { RADIUS } from '@/constants/layout';
 import { usePalette } from '@/hooks/usePalette';
 
-import { Copy } from './Copy';
 import { Glyph, type GlyphName } from './Glyph';
+import { ThemedText } from './ThemedText';
 
 interface Props extends Pick<ViewProps, 'testID' | 'role'> {
   text: string;
@@ -38,11 +38,11 @@ export function Notice({
       />
       <View style={styles.words}>
         {title !== undefined && (
-          <Copy variant="titleSmall" tone={tone}>
+          <ThemedText variant="titleSmall" tone={tone}>
             {title}
-          </Copy>
+          </ThemedText>
         )}
-        <Copy tone={tone}>{text}</Copy>
+        <ThemedText tone={tone}>{text}</ThemedText>
         {children}
       </View>
     </View>

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, MAX_WIDTH } from '@/constants/layout';
 import { usePalette } from '@/hooks/usePalette';
 
-import { Ground } from './Ground';
+import { Backdrop } from './Backdrop';
 import { StorageNotice } from './StorageNotice';
 
 interface Props {
@@ -48,7 +48,7 @@ export function Scroller(props: Props): ReactElement {
     paddingBottom: insets.bottom,
   };
   return (
-    <Ground>
+    <Backdrop>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
         <ScrollView
@@ -71,7 +71,7 @@ export function Scroller(props: Props): ReactElement {
           </View>
         )}
       </KeyboardAvoidingView>
-    </Ground>
+    </Backdrop>
   );
 }
 

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADIUS } from '@/constants/layout';
 import { usePalette } from '@/hooks/usePalette';
 
-import { Copy } from './Copy';
+import { ThemedText } from './ThemedText';
 
 const OVERLAP = 56;
 
@@ -16,12 +16,12 @@ export function WelcomeBanner(): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.banner, { paddingTop: top + 36, backgroundColor: usePalette().hero }]}>
-      <Copy role="heading" variant="headlineLarge" tone="onHero" maxFontSizeMultiplier={1.5}>
+      <ThemedText role="heading" variant="headlineLarge" tone="onHero" maxFontSizeMultiplier={1.5}>
         {t('appName')}
-      </Copy>
-      <Copy variant="bodyLarge" tone="onHero" style={styles.tagline}>
+      </ThemedText>
+      <ThemedText variant="bodyLarge" tone="onHero" style={styles.tagline}>
         {t('tagline')}
-      </Copy>
+      </ThemedText>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { IconAction } from '@/components/layouts/Buttons';
-import { Caption, Copy } from '@/components/layouts/Copy';
+import { Caption, ThemedText } from '@/components/layouts/ThemedText';
 import { RADIUS } from '@/constants/layout';
 import { formatDay } from '@/format/dates';
 import { formatPay } from '@/format/pay';
@@ -58,26 +58,26 @@ export const EntryRow = memo(function EntryRow({
         <View style={stacked ? styles.stacked : styles.entry}>
           <View style={!stacked && [styles.date, { borderColor: palette.rule }]}>
             <Caption maxFontSizeMultiplier={1.5}>{partsOf(day).year}</Caption>
-            <Copy variant="titleSmall" maxFontSizeMultiplier={1.5}>
+            <ThemedText variant="titleSmall" maxFontSizeMultiplier={1.5}>
               {formatDay(day, 'shortMonthDay')}
-            </Copy>
+            </ThemedText>
           </View>
           <View style={[styles.details, !stacked && styles.fill]}>
-            <Copy variant="titleMedium" maxFontSizeMultiplier={2}>
+            <ThemedText variant="titleMedium" maxFontSizeMultiplier={2}>
               {won(monthlyAmount(entry))}
-            </Copy>
+            </ThemedText>
             {entry.hourlyWage !== null && <Caption>{formatPay(entry, won)}</Caption>}
             {tags.length > 0 && (
               <View style={styles.tags}>
                 {tags.map((tag) => (
-                  <Copy
+                  <ThemedText
                     key={tag}
                     variant="labelMedium"
                     tone="onSoft"
                     style={[styles.tag, { backgroundColor: palette.soft }]}
                   >
                     {t(`history.${tag}`)}
-                  </Copy>
+                  </ThemedText>
                 ))}
               </View>
             )}

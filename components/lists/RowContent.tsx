@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Caption, Copy } from '@/components/layouts/Copy';
 import { Glyph, type GlyphName } from '@/components/layouts/Glyph';
+import { Caption, ThemedText } from '@/components/layouts/ThemedText';
 import { useCramped } from '@/hooks/useLayout';
 import { usePalette } from '@/hooks/usePalette';
 
@@ -24,7 +24,7 @@ export function RowContent(
       {before}
       {icon && !cramped && <Glyph name={icon} color={primary} />}
       <View style={styles.words}>
-        <Copy variant="labelLarge">{title}</Copy>
+        <ThemedText variant="labelLarge">{title}</ThemedText>
         {caption !== undefined && <Caption>{caption}</Caption>}
       </View>
       {after}

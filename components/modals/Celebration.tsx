@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CheckRow } from '@/components/forms/ToggleRows';
 import { ButtonRow, TextButton } from '@/components/layouts/Buttons';
-import { Copy } from '@/components/layouts/Copy';
 import { Notice } from '@/components/layouts/Notice';
 import { Scroller } from '@/components/layouts/Scroller';
+import { ThemedText } from '@/components/layouts/ThemedText';
 import { GUTTER, PHONE_SHORT_SIDE } from '@/constants/layout';
 import { formatWon } from '@/format/amounts';
 import { formatDay } from '@/format/dates';
@@ -71,14 +71,14 @@ export function Celebration({ milestones, onClose }: Props): ReactElement {
               />
             </View>
             <View style={[styles.parts, short && styles.fill]}>
-              <Copy
+              <ThemedText
                 role="heading"
                 variant="headlineLarge"
                 maxFontSizeMultiplier={1.3}
                 style={styles.heading}
               >
                 {t('milestone.heading')}
-              </Copy>
+              </ThemedText>
               <CheckRow title={t('milestone.includePay')} value={withPay} onChange={setWithPay} />
               {failed && <Notice role="alert" text={t('milestone.shareFailed')} />}
             </View>

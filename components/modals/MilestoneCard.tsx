@@ -2,8 +2,8 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/layouts/Copy';
 import { Glyph } from '@/components/layouts/Glyph';
+import { ThemedText } from '@/components/layouts/ThemedText';
 import { usePalette } from '@/hooks/usePalette';
 
 interface Props {
@@ -25,7 +25,7 @@ export function MilestoneCard({ ref, compact, lines, date, pay }: Props): ReactE
       <View style={[styles.frame, compact && styles.compact, { borderColor: palette.heroRule }]}>
         <Glyph name="party-popper" color={palette[accent]} size={compact ? 40 : 56} />
         {lines.map((line) => (
-          <Copy
+          <ThemedText
             key={line}
             variant={compact ? 'titleLarge' : 'headlineSmall'}
             tone={accent}
@@ -33,14 +33,14 @@ export function MilestoneCard({ ref, compact, lines, date, pay }: Props): ReactE
             style={styles.centred}
           >
             {line}
-          </Copy>
+          </ThemedText>
         ))}
         {pay !== null && (
-          <Copy variant="titleMedium" tone="onHero" style={styles.centred}>
+          <ThemedText variant="titleMedium" tone="onHero" style={styles.centred}>
             {t('milestone.monthlyPay', { amount: pay })}
-          </Copy>
+          </ThemedText>
         )}
-        <Copy tone="onHero" style={styles.centred}>{`${date} · ${t('appName')}`}</Copy>
+        <ThemedText tone="onHero" style={styles.centred}>{`${date} · ${t('appName')}`}</ThemedText>
       </View>
     </View>
   );

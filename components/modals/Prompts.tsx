@@ -5,7 +5,7 @@ import { Snackbar } from 'react-native-paper';
 
 import { ButtonRow, TextButton } from '@/components/layouts/Buttons';
 import { Card } from '@/components/layouts/Card';
-import { Copy } from '@/components/layouts/Copy';
+import { ThemedText } from '@/components/layouts/ThemedText';
 import { GUTTER } from '@/constants/layout';
 import { toast, usePrompts } from '@/stores/prompts';
 
@@ -21,10 +21,10 @@ export function Prompts(): ReactElement {
         <Overlay label={question.title} onClose={() => question.answer(false)}>
           <ScrollView style={styles.backdrop} contentContainerStyle={styles.centre}>
             <Card style={styles.dialog}>
-              <Copy role="heading" variant="titleLarge">
+              <ThemedText role="heading" variant="titleLarge">
                 {question.title}
-              </Copy>
-              <Copy>{question.body}</Copy>
+              </ThemedText>
+              <ThemedText>{question.body}</ThemedText>
               <ButtonRow>
                 <TextButton label={t('action.cancel')} onPress={() => question.answer(false)} />
                 <TextButton

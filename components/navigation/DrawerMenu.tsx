@@ -8,9 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { Copy } from '@/components/layouts/Copy';
 import { Glyph } from '@/components/layouts/Glyph';
 import { Inert } from '@/components/layouts/Inert';
+import { ThemedText } from '@/components/layouts/ThemedText';
 import { TOUCH_TARGET } from '@/constants/layout';
 import { usePalette } from '@/hooks/usePalette';
 
@@ -34,9 +34,14 @@ export function DrawerMenu({
   return (
     <Inert when={closed} role="navigation" style={styles.fill}>
       <DrawerContentScrollView>
-        <Copy variant="headlineSmall" tone="onBar" maxFontSizeMultiplier={1.5} style={styles.name}>
+        <ThemedText
+          variant="headlineSmall"
+          tone="onBar"
+          maxFontSizeMultiplier={1.5}
+          style={styles.name}
+        >
           {t('appName')}
-        </Copy>
+        </ThemedText>
         {ITEMS.map(([name, icon]) => {
           const active = name === current.name;
           const tone = active ? 'onSoft' : 'onBar';
@@ -52,14 +57,14 @@ export function DrawerMenu({
             >
               <View style={styles.item}>
                 <Glyph name={icon} color={palette[tone]} size={22} />
-                <Copy
+                <ThemedText
                   variant="labelLarge"
                   tone={tone}
                   maxFontSizeMultiplier={2}
                   style={styles.fill}
                 >
                   {t(`screen.${name}`)}
-                </Copy>
+                </ThemedText>
               </View>
             </TouchableRipple>
           );

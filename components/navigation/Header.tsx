@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconAction } from '@/components/layouts/Buttons';
-import { Copy } from '@/components/layouts/Copy';
+import { ThemedText } from '@/components/layouts/ThemedText';
 import { useLayout } from '@/hooks/useLayout';
 import { usePalette } from '@/hooks/usePalette';
 
@@ -35,7 +35,7 @@ export function Header({ title, onBack, children }: Props): ReactElement {
           onPress={onBack ?? (() => navigation.dispatch(DrawerActions.openDrawer()))}
         />
       )}
-      <Copy
+      <ThemedText
         role="heading"
         variant="titleLarge"
         tone="onBar"
@@ -43,7 +43,7 @@ export function Header({ title, onBack, children }: Props): ReactElement {
         style={styles.title}
       >
         {title}
-      </Copy>
+      </ThemedText>
       <View style={styles.actions}>{children}</View>
     </View>
   );

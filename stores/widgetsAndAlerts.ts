@@ -12,7 +12,7 @@ import { useSaved } from './saved';
 const inTurn = pLimit(1);
 
 /** Brings the widgets and notifications in step with the data. A failure waits for the next call. */
-export function refreshOutside(): Promise<unknown> {
+export function refreshWidgetsAndAlerts(): Promise<unknown> {
   return inTurn(async () => {
     const saved = useSaved.getState();
     if (saved.status !== 'ready') return;
@@ -24,7 +24,7 @@ export function refreshOutside(): Promise<unknown> {
   });
 }
 
-export function eraseOutside(): Promise<unknown> {
+export function clearWidgetsAndAlerts(): Promise<unknown> {
   return inTurn(() => Promise.all([widgets.clear(), cancelMilestoneAlerts(), cards.clear()]));
 }
 

@@ -5,15 +5,15 @@ import { Text } from 'react-native-paper';
 import type { Tone } from '@/constants/themes';
 import { usePalette } from '@/hooks/usePalette';
 
-type CopyProps = Omit<TextProps<never>, 'ref'> & { tone?: Tone };
+type ThemedTextProps = Omit<TextProps<never>, 'ref'> & { tone?: Tone };
 
 /** Text in one of the theme's styles and colours. */
-export function Copy({
+export function ThemedText({
   tone = 'text',
   variant = 'bodyMedium',
   style,
   ...text
-}: CopyProps): ReactElement {
+}: ThemedTextProps): ReactElement {
   const color = usePalette()[tone];
   return (
     <Text
@@ -25,6 +25,6 @@ export function Copy({
   );
 }
 
-export function Caption(props: CopyProps): ReactElement {
-  return <Copy variant="bodySmall" tone="quiet" {...props} />;
+export function Caption(props: ThemedTextProps): ReactElement {
+  return <ThemedText variant="bodySmall" tone="quiet" {...props} />;
 }

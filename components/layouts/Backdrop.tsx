@@ -5,7 +5,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
 
 /** The theme's background, filling its parent. */
-export function Ground({ style, children, ...view }: ViewProps): ReactElement {
+export function Backdrop({ style, children, ...view }: ViewProps): ReactElement {
   const { ground } = usePalette();
   return (
     <View style={[styles.fill, { backgroundColor: ground[0] }, style]} {...view}>

@@ -1,0 +1,33 @@
+export const desk = {
+  desk: {
+    open: 'Desk clock',
+    exit: 'Leave the desk clock',
+    dim: 'Dim',
+    keepOn: 'Keep on',
+    goal: '{{goal}} in about {{days}}',
+    unlocksOn: 'Unlocks on {{date}}',
+    paused: 'Paused',
+    none: 'None',
+    neverUnlocks: 'Your hours drop under 15 first',
+    charging: 'Plugged in · screen stays on',
+    keptOn: 'Screen kept on',
+    unplugged: 'On battery · screen may sleep',
+    unknown: 'Power unknown · screen may sleep',
+    refused: 'Not allowed to keep the screen on',
+  },
+  milestone: {
+    heading: 'Well done!',
+    anniversary: 'One full year: severance unlocked',
+    amount: 'Severance passed {{amount}}',
+    hiddenAmount: 'Severance passed a new goal',
+    channel: 'Milestones',
+    makeCard: 'Make card',
+    includePay: 'Show my pay on the card',
+    monthlyPay: 'Monthly pay {{amount}}',
+    shareFailed: 'The card could not be shared. Please try again.',
+  },
+  widget: {
+    openApp: 'Open the app to update',
+    asOf: 'As of {{time}}',
+  },
+};

@@ -1,0 +1,33 @@
+export const desk = {
+  desk: {
+    open: '탁상시계',
+    exit: '탁상시계 닫기',
+    dim: '어둡게',
+    keepOn: '계속 켜 두기',
+    goal: '{{goal}}까지 약 {{days}}',
+    unlocksOn: '{{date}}에 생겨요',
+    paused: '멈춤',
+    none: '대상 아님',
+    neverUnlocks: '그 전에 주 15시간 미만이 돼요',
+    charging: '전원 연결됨 · 화면 켜 둠',
+    keptOn: '화면 켜 둠',
+    unplugged: '배터리 사용 중 · 화면이 꺼질 수 있어요',
+    unknown: '전원 상태 모름 · 화면이 꺼질 수 있어요',
+    refused: '기기가 화면 켜 두기를 허용하지 않아요',
+  },
+  milestone: {
+    heading: '축하해요!',
+    anniversary: '1년을 채워 퇴직금이 생겼어요',
+    amount: '퇴직금 {{amount}} 돌파',
+    hiddenAmount: '퇴직금이 새 목표를 넘었어요',
+    channel: '기념일',
+    makeCard: '카드 만들기',
+    includePay: '카드에 내 급여 넣기',
+    monthlyPay: '월 급여 {{amount}}',
+    shareFailed: '카드를 공유하지 못했어요. 다시 시도해 주세요.',
+  },
+  widget: {
+    openApp: '앱을 열어 업데이트해 주세요',
+    asOf: '{{time}} 기준',
+  },
+};

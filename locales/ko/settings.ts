@@ -1,0 +1,32 @@
+export const settings = {
+  settings: {
+    work: '근무와 급여',
+    pay: '급여',
+    employment: '{{date}} 입사 · 매월\u00A0{{day}}일\u00A0시작',
+    advancedCaption: '상여금, 수당, 퇴직연금, 중간정산, 세금',
+    display: '개인정보와 알림',
+    hideCaption: '홈, 탁상시계, 급여 이력, 위젯, 알림에서 가려요',
+    notify: '기념일 알림',
+    notifyCaption: '입사 1주년, 퇴직금 100만\u00A0원과 1,000만\u00A0원',
+    notifyDenied:
+      '알림이 허용되지 않았어요. 기기 설정에서 허용할 수 있어요. 축하 화면은 앱에서 계속 볼 수 있어요.',
+    notifyUnavailable: '알림은 휴대폰 앱에서만 받을 수 있어요. 축하 화면은 여기서도 보여요.',
+    usage: '사용 통계',
+    usageCaption: '수집 항목 안내와 동의',
+    deleteAll: '모든 데이터 삭제',
+    deleteTitle: '모든 데이터를 삭제할까요?',
+    deleteBody: '급여, 이력, 설정이 이 기기에서 지워져요. 되돌릴 수 없어요.',
+    deleteFailed: '일부 데이터를 지우지 못했어요. 다시 시도해 주세요.',
+  },
+  theme: {
+    legend: '테마',
+    auto: '자동',
+    autoCaption: '라이트 모드는 통장, 다크 모드는 탁상시계',
+    passbook: '통장',
+    passbookCaption: '줄 친 종이에 파란 잉크',
+    deskclock: '탁상시계',
+    deskclockCaption: '검은 화면에 빛나는 숫자',
+    flip: '플립',
+    flipCaption: '한 장씩 넘어가는 숫자 카드',
+  },
+};

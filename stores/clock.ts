@@ -1,13 +1,27 @@
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
+import { type Day, dayAt, midnight } from '@/units/days';
+
 /** The current instant, cut to the second that the counters show. */
 export function currentInstant(): number {
   return Math.floor(Date.now() / 1000) * 1000;
 }
 
+export interface Moment {
+  now: number;
+  today: Day;
+  dayStart: number;
+}
+
+function currentMoment(): Moment {
+  const now = currentInstant();
+  const today = dayAt(now);
+  return { now, today, dayStart: midnight(today) };
+}
+
 /** The one clock. It ticks on the second, and not at all in the background. */
-export const useClock = create(() => ({ now: currentInstant() }));
+export const useClock = create(currentMoment);
 
 // An iPad or Mac window that is visible but not focused is "inactive", and still counts.
 export const useInFront = create<boolean>(() => AppState.currentState !== 'background');
@@ -17,7 +31,7 @@ export function startClock(): () => void {
 
   function tick(): void {
     timer = setTimeout(tick, 1000 - (Date.now() % 1000));
-    useClock.setState({ now: currentInstant() }, true);
+    useClock.setState(currentMoment(), true);
   }
 
   function follow(state: string): void {

@@ -1,96 +1,81 @@
-import { randomUUID } from 'expo-crypto';
-
-import { NOTICE_VERSION } from '@/constants/analytics';
+import { changedFields } from '@/models/changes';
 import {
+  type Absence,
   type AdvancedSettings,
-  type Consent,
-  type ConsentBoxes,
-  DEFAULTS,
-  type Pay,
+  payTypeOf,
   type Profile,
   type SalaryEntry,
+  type SavedData,
 } from '@/models/stored';
-import { entryAt, withEntry, withoutEntry, withStartDate } from '@/payroll/history';
-import { payTypeOf } from '@/payroll/wage';
-import { analytics } from '@/services/analytics';
+import { withEntryChange } from '@/payroll/entryChange';
+import { entryOn, withAbsence, withEntry, withoutEntry, withStartDate } from '@/payroll/history';
+import { lacksPremiumAnswer } from '@/payroll/hourly';
+import { dateOf, dayAt } from '@/units/days';
 
 import { currentInstant } from './clock';
-import { startWith, edit } from './ledger';
+import { edit } from './ledger';
 
-const timestamp = (): string => new Date(currentInstant()).toISOString();
-
-export function newEntry(pay: Pay, effectiveDate: string): SalaryEntry {
-  return { id: randomUUID(), createdAt: timestamp(), effectiveDate, ...pay };
-}
-
-/** The id exists only under full consent, so a later consent cannot be tied to an earlier one. */
-function answered({ collection, overseasTransfer }: ConsentBoxes): Consent {
-  return {
-    collection,
-    overseasTransfer,
-    decidedAt: timestamp(),
-    anonymousId: collection && overseasTransfer ? randomUUID() : null,
-    noticeVersion: NOTICE_VERSION,
-  };
-}
-
-export async function onboard(pay: Pay, startDate: string, boxes: ConsentBoxes): Promise<void> {
-  const saving = startWith({
-    ...DEFAULTS,
-    profile: {
-      id: randomUUID(),
-      payType: payTypeOf(pay),
-      startDate,
-      periodStartDay: 1,
-      theme: 'auto',
-      notifyMilestones: false,
-      createdAt: timestamp(),
-      hideAmounts: false,
-    },
-    salaryEntries: [newEntry(pay, startDate)],
-    consent: answered(boxes),
-  });
-  analytics.track('onboarding_completed');
-  await saving;
-}
-
-export function saveEntry(entry: SalaryEntry): Promise<boolean> {
-  return edit((data) => {
-    const salaryEntries = withEntry(data.salaryEntries, entry);
-    const payType = payTypeOf(entryAt(salaryEntries, currentInstant()));
-    return { ...data, salaryEntries, profile: { ...data.profile, payType } };
+/** Keeps every record on or after the start date, which another window may have moved. */
+function editJob(change: (data: SavedData) => Partial<SavedData>): Promise<boolean> {
+  return edit((before) => {
+    const changed = { ...before, ...change(before) };
+    const data = withStartDate(changed, changed.profile.startDate);
+    const payType = payTypeOf(entryOn(data.salaryEntries, dateOf(dayAt(currentInstant()))));
+    return payType === data.profile.payType
+      ? data
+      : { ...data, profile: { ...data.profile, payType } };
   });
 }
 
-export function deleteEntry(id: string): Promise<boolean> {
-  return edit((data) => ({ ...data, salaryEntries: withoutEntry(data.salaryEntries, id) }));
+/** `opened` is the entry as the form found it, or null for a new one. */
+export function saveEntry(
+  edited: SalaryEntry,
+  opened: SalaryEntry | null,
+  advanced?: Partial<AdvancedSettings>,
+): Promise<boolean> {
+  return editJob((data) => ({
+    salaryEntries: withEntryChange(data.salaryEntries, edited, opened),
+    ...(advanced && { advancedSettings: { ...data.advancedSettings, ...advanced } }),
+  }));
 }
 
-export function saveEmployment(startDate: string, periodStartDay: number): Promise<boolean> {
-  return edit((data) =>
-    withStartDate({ ...data, profile: { ...data.profile, periodStartDay } }, startDate),
+export function saveAbsence(edited: Absence, opened: Absence | null): Promise<boolean> {
+  return editJob(({ absences }) => {
+    const current = absences.find(({ id }) => id === edited.id);
+    const merged = opened && current ? { ...current, ...changedFields(opened, edited) } : edited;
+    return { absences: withAbsence(absences, merged) };
+  });
+}
+
+export function deleteRecord(record: SalaryEntry | Absence): Promise<boolean> {
+  return editJob((data) =>
+    'kind' in record
+      ? { absences: data.absences.filter(({ id }) => id !== record.id) }
+      : { salaryEntries: withoutEntry(data.salaryEntries, record.id) },
   );
 }
 
-export function saveAdvanced(advancedSettings: AdvancedSettings): Promise<boolean> {
-  return edit((data) => ({ ...data, advancedSettings }));
+export function undoDeletion(record: SalaryEntry | Absence): Promise<boolean> {
+  return 'kind' in record
+    ? saveAbsence(record, null)
+    : editJob((data) => ({ salaryEntries: withEntry(data.salaryEntries, record) }));
 }
 
-export function savePreferences(
-  patch: Partial<Pick<Profile, 'theme' | 'hideAmounts' | 'notifyMilestones'>>,
-): Promise<boolean> {
-  return edit((data) => ({ ...data, profile: { ...data.profile, ...patch } }));
-}
-
-export function saveConsent(boxes: ConsentBoxes): Promise<boolean> {
-  return edit((data) => ({ ...data, consent: answered(boxes) }));
-}
-
-export function markCelebrated(ids: string[]): Promise<boolean> {
-  return edit((data) => ({
-    ...data,
-    milestones: data.milestones.map((milestone) =>
-      ids.includes(milestone.id) ? { ...milestone, celebrated: true } : milestone,
+/** One answer for every entry that lacks it: they are all of one workplace. */
+export function answerPremiums(premiumsApply: boolean): Promise<boolean> {
+  return editJob(({ salaryEntries }) => ({
+    salaryEntries: salaryEntries.map((entry) =>
+      lacksPremiumAnswer(entry) ? { ...entry, premiumsApply } : entry,
     ),
   }));
+}
+
+export function saveEmployment(
+  changes: Partial<Pick<Profile, 'startDate' | 'periodStartDay'>>,
+): Promise<boolean> {
+  return editJob(({ profile }) => ({ profile: { ...profile, ...changes } }));
+}
+
+export function saveAdvanced(changes: Partial<AdvancedSettings>): Promise<boolean> {
+  return editJob((data) => ({ advancedSettings: { ...data.advancedSettings, ...changes } }));
 }

@@ -1,22 +1,37 @@
 import { analytics } from '@/services/analytics';
 import { followSystemLanguage } from '@/services/language';
+import { sharing } from '@/services/sharing';
 import { watchOtherWindows } from '@/services/storage/otherWindows';
+import { widgets } from '@/services/widget';
 
 import { startClock, useClock, useInFront } from './clock';
-import { logCheck, followClock, load } from './ledger';
-import { refreshWidgetsAndAlerts, reportOpening } from './widgetsAndAlerts';
+import { watchRotation } from './deskMode';
+import { followClock, followOtherWindows, load, logCheck } from './ledger';
+import { watchForNewBuilds } from './newBuild';
+import { followNotificationPermission } from './preferences';
+import { refreshWidgetsAndAlerts } from './widgetsAndAlerts';
 
 // The widgets' snapshot waits until the first numbers are on screen.
 const WIDGET_DELAY_MS = 1_000;
 
 let widgetTimer: ReturnType<typeof setTimeout> | undefined;
 
-function open(): void {
-  followSystemLanguage();
-  void logCheck('opening');
+async function reportOpening(): Promise<void> {
+  analytics.track('app_opened');
+  if (await widgets.isInUse().catch(() => false)) analytics.track('widget_used');
+}
+
+function afterOpening(): void {
   void reportOpening();
+  void followNotificationPermission();
   clearTimeout(widgetTimer);
   widgetTimer = setTimeout(refreshWidgetsAndAlerts, WIDGET_DELAY_MS);
+}
+
+function comeBack(): void {
+  followSystemLanguage();
+  void logCheck('opening');
+  afterOpening();
 }
 
 function leave(): void {
@@ -26,7 +41,7 @@ function leave(): void {
 
 export async function loadAndOpen(): Promise<void> {
   await load();
-  open();
+  afterOpening();
 }
 
 /** Starts everything that runs by itself, and returns the function that stops it. */
@@ -34,11 +49,15 @@ export function startApp(): () => void {
   followSystemLanguage();
   const stops = [
     startClock(),
+    watchRotation(),
     useClock.subscribe(({ now }) => followClock(now)),
-    useInFront.subscribe((inFront) => (inFront ? open() : leave())),
-    watchOtherWindows(load),
+    useInFront.subscribe((inFront) => (inFront ? comeBack() : leave())),
+    watchOtherWindows(followOtherWindows),
     () => clearTimeout(widgetTimer),
   ];
   void loadAndOpen();
+  watchForNewBuilds();
+  // Only at launch: on a mere return, the receiving app may not have read its file yet.
+  sharing.clear().catch(() => {});
   return () => stops.forEach((stop) => stop());
 }

@@ -1,8 +1,6 @@
 import pLimit from 'p-limit';
 
-import { analytics } from '@/services/analytics';
 import { cancelMilestoneAlerts, resetMilestoneAlerts } from '@/services/notifier/milestoneAlerts';
-import { cards } from '@/services/sharing';
 import { widgets } from '@/services/widget';
 import { buildSnapshot } from '@/services/widget/snapshot';
 
@@ -25,10 +23,5 @@ export function refreshWidgetsAndAlerts(): Promise<unknown> {
 }
 
 export function clearWidgetsAndAlerts(): Promise<unknown> {
-  return inTurn(() => Promise.all([widgets.clear(), cancelMilestoneAlerts(), cards.clear()]));
-}
-
-export async function reportOpening(): Promise<void> {
-  analytics.track('app_opened');
-  if (await widgets.isInUse().catch(() => false)) analytics.track('widget_used');
+  return inTurn(() => Promise.all([widgets.clear(), cancelMilestoneAlerts()]));
 }

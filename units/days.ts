@@ -1,7 +1,7 @@
 /** A calendar day, counted from 1 January 1970. It names a date and has no time zone. */
 export type Day = number;
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 /** Months are 1 to 12. A month or date past its end runs on into the next. */
 export function dayFromParts(year: number, month: number, date: number): Day {
@@ -34,5 +34,19 @@ export function dayAt(instant: number): Day {
 
 /** The instant at which a day begins in the device's time zone. */
 export function midnight(day: Day): number {
-  return new Date(1970, 0, 1 + day).getTime();
+  return instantOn(day, 0);
+}
+
+/** The instant of a time of day. Minutes past 24:00 run on into the next day. */
+export function instantOn(day: Day, minutes: number): number {
+  return new Date(1970, 0, 1 + day, 0, minutes).getTime();
+}
+
+export function isCalendarDate(text: string): boolean {
+  return /^\d{4}-\d\d-\d\d$/.test(text) && dateOf(dayOf(text)) === text;
+}
+
+/** Monday is 0. */
+export function weekdayOf(day: Day): number {
+  return (new Date(day * DAY_MS).getUTCDay() + 6) % 7;
 }

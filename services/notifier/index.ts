@@ -23,6 +23,7 @@ export const notifier: Notifier = {
     // A Mac may reject in place of answering no.
     return (await askSystem().catch(() => false)) ? 'granted' : 'denied';
   },
+  isPermitted: async () => (await Notifications.getPermissionsAsync()).granted,
   async schedule(id, date, text) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,

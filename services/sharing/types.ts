@@ -1,9 +1,20 @@
 import type { View } from 'react-native';
 
-export interface Cards {
+import type { TextFile } from '@/services/storage/backupFile';
+
+export interface PickedFile {
+  size: number;
+  text(): Promise<string>;
+}
+
+export interface Sharing {
   /** Draws a view to a PNG and offers it to other apps. */
-  share(card: View): Promise<void>;
-  /** Removes any image left on the device. */
+  shareCard(card: View): Promise<void>;
+  /** Hands a JSON file over. Whether the user kept it is not known. */
+  shareFile(file: TextFile): Promise<void>;
+  /** Null where the user chose none. */
+  pickFile(): Promise<PickedFile | null>;
+  /** Removes the copies that sharing and picking left on the device. */
   clear(): Promise<void>;
 }
 

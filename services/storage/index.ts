@@ -1,93 +1,115 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
 
-import { DEFAULTS, type SavedData, type StoredKey } from '@/models/stored';
-import { inDateOrder } from '@/payroll/history';
+import { FORMAT_VERSION, type SavedData, STORED_KEYS } from '@/models/stored';
+import { newStamp } from '@/services/stamp';
 
-import { type Opened, seal, unseal } from './envelope';
+import { type Document, isRecord, openDocument } from './document';
+import { seal, unseal } from './envelope';
 
 export type Loaded =
-  | { status: 'ready'; data: SavedData; advancedReset: boolean }
-  | { status: 'empty' | 'unreadable' | 'newer' };
+  | { status: 'ready'; data: SavedData }
+  /** `rest` is what opens without the profile. */
+  | { status: 'unreadable'; rest: SavedData | null }
+  | { status: 'empty' | 'newer' };
 
-const PREFIX = 'sst.';
+export const PREFIX = 'sst.';
+const SET_ASIDE = `${PREFIX}setAside.`;
 
-// The profile is written last and removed first: without it the other keys are only leftovers.
-const WRITE_ORDER = [
-  'advancedSettings',
-  'salaryEntries',
-  'milestones',
-  'checkLog',
-  'consent',
-  'profile',
-] as const;
-const REMOVAL_ORDER = [...WRITE_ORDER].reverse();
+const KEYS = [...STORED_KEYS, 'journal'] as const;
+type Key = (typeof KEYS)[number];
 
-/** What storage is known to hold, compared by reference to skip unchanged keys. */
+/** The text of each key as this window last read or wrote it. */
+let known = new Map<Key, string | null>();
+/** What is wholly in storage, compared by reference to skip unchanged keys. */
 let written: Partial<SavedData> = {};
 /** Keys that may hold something which the app did not take in. */
-let unread = new Set<StoredKey>();
+let unread = new Set<Key>();
 
-function read<Key extends StoredKey>(key: Key): Promise<Opened<SavedData[Key]>> {
-  return AsyncStorage.getItem(PREFIX + key).then(
-    (text) => unseal(key, text),
-    () => ({ status: 'damaged' }),
-  );
+async function readAll(): Promise<typeof known> {
+  const texts = await Promise.all(KEYS.map((key) => AsyncStorage.getItem(PREFIX + key)));
+  return new Map(KEYS.map((key, index) => [key, texts[index] ?? null]));
+}
+
+async function write(key: Key, text: string | null): Promise<void> {
+  await (text === null
+    ? AsyncStorage.removeItem(PREFIX + key)
+    : AsyncStorage.setItem(PREFIX + key, text));
+  known.set(key, text);
 }
 
 export async function load(): Promise<Loaded> {
-  const opened = Object.fromEntries(
-    await Promise.all(WRITE_ORDER.map(async (key) => [key, await read(key)])),
-  ) as { [Key in StoredKey]: Opened<SavedData[Key]> };
+  const texts = await readAll().catch(() => null);
+  known = texts ?? new Map();
   written = {};
-  unread = new Set(WRITE_ORDER);
+  unread = new Set(KEYS);
+  if (!texts) return { status: 'unreadable', rest: null };
 
-  if (WRITE_ORDER.some((key) => opened[key].status === 'newer')) return { status: 'newer' };
-  if (opened.profile.status === 'absent') return { status: 'empty' };
-  if (!opened.profile.value || !opened.salaryEntries.value) return { status: 'unreadable' };
+  const envelopes = new Map([...texts].map(([key, text]) => [key, unseal(text)]));
+  const versions = [...envelopes.values()].map(({ version }) => version);
+  if (Math.max(...versions) > FORMAT_VERSION) return { status: 'newer' };
 
-  const salaryEntries = inDateOrder(opened.salaryEntries.value);
-  const data: SavedData = {
-    // A kill between two writes can leave the two dates apart.
-    profile: { ...opened.profile.value, startDate: salaryEntries[0]!.effectiveDate },
-    salaryEntries,
-    advancedSettings: opened.advancedSettings.value ?? DEFAULTS.advancedSettings,
-    milestones: opened.milestones.value ?? DEFAULTS.milestones,
-    checkLog: opened.checkLog.value ?? DEFAULTS.checkLog,
-    consent: opened.consent.value ?? DEFAULTS.consent,
+  const journal = envelopes.get('journal')!.data;
+  const found: Document = {
+    ...Object.fromEntries(STORED_KEYS.map((key) => [key, envelopes.get(key)!.data])),
+    ...(isRecord(journal) && journal),
   };
-  written = data;
-  unread = new Set(WRITE_ORDER.filter((key) => opened[key].status === 'damaged'));
-  return { status: 'ready', data, advancedReset: unread.has('advancedSettings') };
-}
-
-async function setAside(key: StoredKey): Promise<void> {
-  const text = await AsyncStorage.getItem(PREFIX + key);
-  if (unseal(key, text).status === 'newer') throw new Error(`${key} is in a newer format`);
-  if (text !== null) {
-    await AsyncStorage.setItem(`${PREFIX}setAside.${key}.${randomUUID()}`, text);
-    await AsyncStorage.removeItem(PREFIX + key);
+  if (found.profile === undefined) return { status: 'empty' };
+  const opened = openDocument(found, newStamp);
+  if (!opened || !isRecord(found.profile)) {
+    return { status: 'unreadable', rest: opened?.data ?? null };
   }
-  unread.delete(key);
+
+  // Otherwise the next save writes every key: it migrates, mends, or finishes the journal.
+  const upToDate =
+    journal === undefined &&
+    opened.damaged.length === 0 &&
+    Math.min(...versions) === FORMAT_VERSION;
+  if (upToDate) written = { ...opened.data };
+  unread = new Set(isRecord(journal) ? opened.damaged : [...opened.damaged, 'journal']);
+  return { status: 'ready', data: opened.data };
 }
 
-/** Writes the keys that changed. It stops at the first failure, and a later call goes on. */
+/** Whether storage holds something else than this window last saw there. */
+export async function changedElsewhere(): Promise<boolean> {
+  return [...(await readAll())].some(([key, text]) => text !== (known.get(key) ?? null));
+}
+
+async function setAsideUnread(): Promise<void> {
+  for (const key of unread) {
+    const text = known.get(key) ?? null;
+    if (text !== null) await AsyncStorage.setItem(`${SET_ASIDE}${key}.${newStamp().id}`, text);
+    unread.delete(key);
+  }
+}
+
+/** Writes the keys that changed. Several go into the journal first, so that all or none count. */
 export async function save(data: SavedData): Promise<void> {
-  const changed = (key: StoredKey): boolean => data[key] !== written[key];
-  for (const key of REMOVAL_ORDER.filter(changed)) {
-    if (unread.has(key)) await setAside(key);
-  }
-  for (const key of WRITE_ORDER.filter(changed)) {
-    await AsyncStorage.setItem(PREFIX + key, seal(data[key]));
-    written = { ...written, [key]: data[key] };
-  }
+  const changed = STORED_KEYS.filter((key) => data[key] !== written[key]);
+  if (changed.length === 0) return;
+  await setAsideUnread();
+
+  // Until the end none counts as written, so a later journal holds all that this one does.
+  for (const key of changed) delete written[key];
+  const change = Object.fromEntries(changed.map((key) => [key, data[key]]));
+  if (changed.length > 1) await write('journal', seal(change));
+  for (const key of changed) await write(key, seal(data[key]));
+  if (known.get('journal') !== null) await write('journal', null);
+  Object.assign(written, change);
+}
+
+async function keysUnder(prefix: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+export async function setAsideCopies(): Promise<Record<string, string | null>> {
+  return Object.fromEntries(await AsyncStorage.multiGet(await keysUnder(SET_ASIDE)));
 }
 
 export async function erase(): Promise<void> {
   written = {};
-  await AsyncStorage.removeItem(`${PREFIX}profile`);
+  // The profile goes first: without it, or a journal that holds it, the rest are only leftovers.
+  for (const key of new Set(['profile', 'journal', ...KEYS] as const)) await write(key, null);
   // `clear` would also wipe other apps that share a web origin.
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(PREFIX)));
-  unread.clear();
+  const copies = await keysUnder(PREFIX);
+  if (copies.length > 0) await AsyncStorage.multiRemove(copies);
 }

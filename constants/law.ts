@@ -1,10 +1,31 @@
 /** Employee Retirement Benefit Security Act, article 4; Labor Standards Act, article 18(3). */
 export const QUALIFYING_WEEKLY_HOURS = 15;
+export const AVERAGING_DAYS = 28;
 
 /** Labor Standards Act, articles 50 and 55. */
 export const FULL_WEEK_HOURS = 40;
 export const FULL_DAY_HOURS = 8;
+export const FULL_WEEK_DAYS = FULL_WEEK_HOURS / FULL_DAY_HOURS;
 export const PAID_HOURS_PER_MONTH = 209;
+
+/** Labor Standards Act, article 56, at workplaces of five or more. */
+export const PREMIUM_RATE = 0.5;
+export const NIGHT_HOURS = { from: 22, until: 6 } as const;
+
+/** Labor Standards Act, article 2(1). */
+export const WINDOW_MONTHS = 3;
+
+/** Labor Standards Act, article 60: a day more for every two years after the first. */
+export const ANNUAL_LEAVE = { first: 15, most: 25, yearsPerDay: 2 } as const;
+
+/** Employee Retirement Benefit Security Act, articles 9 and 10; Labor Standards Act, article 37. */
+export const PAYOUT = {
+  withinDays: 14,
+  lateInterestPercent: 20,
+  claimYears: 3,
+  irpAbove: 3_000_000,
+  irpUnderAge: 55,
+} as const;
 
 /** Employee Retirement Benefit Security Act, article 8: 30 days' wage for each 365 of service. */
 export const WAGE_DAYS_PER_YEAR = 30;

@@ -1,63 +1,74 @@
 import { type Day, dayOf } from '@/units/days';
 
-import { anniversary, wholeYearsBetween } from './calendar';
+import { anniversariesOf, wholeYearsBetween } from './calendar';
 import { countedBetween, type Plan, spanOn } from './plan';
-import { yearlyWage } from './wage';
+import { days, type Operand, over, times, valueOf } from './sum';
 
 /** What a defined-contribution (DC) pension gained in one service year. */
-export interface ContributionYear {
+interface ContributionYear {
   from: Day;
-  countedDays: number;
-  length: number;
-  /** The yearly wage, averaged over the counted days. */
-  meanWage: number;
+  amount: Operand;
+}
+
+interface Balance {
   amount: number;
+  day: Day;
 }
 
 export interface Contributions {
-  balance: { amount: number; day: Day } | null;
-  /** The balance is older than the interim settlement, which paid it out. */
-  balanceIgnored: boolean;
+  balance: Balance | null;
   years: ContributionYear[];
   /** At the day's midnight. */
   total: number;
-  yearlyWage: number;
   yearLength: number;
   daily: number;
 }
 
-export function contributionsOn(plan: Plan, day: Day): Contributions {
-  const { serviceStart, advanced } = plan;
-  const entered =
-    advanced.dcBalance !== null && advanced.dcBalanceDate !== null
-      ? { amount: advanced.dcBalance, day: dayOf(advanced.dcBalanceDate) }
-      : null;
-  const balanceIgnored = entered !== null && entered.day < serviceStart;
-  const balance = entered && !balanceIgnored && entered.day <= day ? entered : null;
-  const since = balance?.day ?? serviceStart;
+export function contribution(yearlyWage: Operand, counted: Operand, yearLength: number): Operand {
+  return over(times(over(yearlyWage, 12), counted), days(yearLength));
+}
+
+/** The first day of contributions, or null without a DC pension. */
+export function dcStart({ advanced, serviceStart }: Plan): Day | null {
+  if (advanced.pensionType !== 'DC') return null;
+  return advanced.dcJoinDate ? Math.max(dayOf(advanced.dcJoinDate), serviceStart) : serviceStart;
+}
+
+/** The entered balance, unless it is older than the interim settlement or the joining date. */
+export function dcBalanceOf(plan: Plan): Balance | null {
+  const { dcBalance: amount, dcBalanceDate: date } = plan.advanced;
+  if (amount === null || date === null) return null;
+  return dayOf(date) >= (dcStart(plan) ?? Infinity) ? { amount, day: dayOf(date) } : null;
+}
+
+export function contributionsOn(plan: Plan, joined: Day, day: Day): Contributions {
+  const { serviceStart } = plan;
+  const entered = dcBalanceOf(plan);
+  const balance = entered && entered.day <= day ? entered : null;
+  const since = balance?.day ?? joined;
 
   const years: ContributionYear[] = [];
+  const anniversary = anniversariesOf(serviceStart);
   let index = wholeYearsBetween(serviceStart, since);
-  let yearStart = anniversary(serviceStart, index);
+  let yearStart = anniversary(index);
+  let yearLength: number;
   do {
-    const yearEnd = anniversary(serviceStart, ++index);
+    const yearEnd = anniversary(++index);
     const from = Math.max(yearStart, since);
-    const length = yearEnd - yearStart;
-    const { days, wageDays } = countedBetween(plan, from, Math.min(yearEnd, day));
-    const meanWage = days && wageDays / days;
-    years.push({ from, countedDays: days, length, meanWage, amount: wageDays / 12 / length });
+    const counted = countedBetween(plan, from, Math.min(yearEnd, day));
+    yearLength = yearEnd - yearStart;
+    if (counted.days > 0) {
+      const meanWage = counted.wageDays / counted.days;
+      years.push({ from, amount: contribution(meanWage, days(counted.days), yearLength) });
+    }
     yearStart = yearEnd;
   } while (yearStart <= day);
 
-  const wage = yearlyWage(spanOn(plan, day).entry, advanced);
-  const yearLength = years.at(-1)!.length;
   return {
     balance,
-    balanceIgnored,
     years,
-    total: years.reduce((sum, year) => sum + year.amount, balance?.amount ?? 0),
-    yearlyWage: wage,
+    total: years.reduce((sum, year) => sum + valueOf(year.amount), balance?.amount ?? 0),
     yearLength,
-    daily: wage / 12 / yearLength,
+    daily: valueOf(contribution(spanOn(plan, day).yearlyWage, 1, yearLength)),
   };
 }

@@ -7,9 +7,12 @@ import { dateOf, dayAt, dayOf, midnight } from '@/units/days';
 
 import { figuresOn } from './figures';
 import { nextGoal } from './goals';
+import { nextPayday } from './holidays';
+import { leavingOn } from './leaving';
 import { valueAt } from './line';
 import { spanOn } from './plan';
 import { retirementTax, taxAt } from './tax';
+import { phaseAt, phasesOn } from './workday';
 
 afterEach(() => setZone('Asia/Seoul'));
 
@@ -25,7 +28,7 @@ function flatFigures(plan, now) {
     progressPercent: severance.percent,
     ...(severance.state === 'accruing' && {
       severance: valueAt(accrual.amount, now),
-      windowDays: accrual.wage?.windowDays,
+      windowDays: accrual.wage?.keptDays,
       ordinaryBasis: accrual.ordinary ? valueAt(accrual.ordinary.amount, now) : undefined,
       goal: nextGoal(accrual, now).goal,
       daysToGoal: nextGoal(accrual, now).days,
@@ -36,7 +39,15 @@ function flatFigures(plan, now) {
 
 test.each(cases.figures)('worked case: $name', (sample) => {
   setZone(sample.zone ?? 'Asia/Seoul');
-  const figures = flatFigures(planOf(sample), at(sample.now));
+  const [plan, now] = [planOf(sample), at(sample.now)];
+  const leaving = sample.lastWorkingDay && leavingOn(plan, dayOf(sample.lastWorkingDay));
+  const figures = {
+    ...flatFigures(plan, now),
+    todayPay: valueAt(phaseAt(phasesOn(plan, sample.workweek, dayAt(now)), now).pay, now),
+    daysToPayday: sample.payday && nextPayday(sample.payday, dayAt(now)) - dayAt(now),
+    leavingOwed: leaving?.owed,
+    leavingAfterTax: leaving?.afterTax,
+  };
   const misses = Object.entries(sample.expect).filter(
     ([name, expected]) =>
       figures[name] !== expected && !(Math.abs(figures[name] - expected) <= 0.01),

@@ -1,3 +1,4 @@
+import { type Day, dayAt } from '@/units/days';
 import { denoise } from '@/units/rounding';
 
 import type { Accrual } from './accrual';
@@ -15,8 +16,15 @@ export function goalAbove(amount: number): number {
   );
 }
 
-export function nextGoal(accrual: Accrual, instant: number): { goal: number; days: number } {
+// Beyond a working life, a date means nothing.
+const FARTHEST_DAYS = 36_500;
+
+export function nextGoal(
+  accrual: Accrual,
+  instant: number,
+): { goal: number; days: number; day: Day | null } {
   const amount = valueAt(accrual.amount, instant);
   const goal = goalAbove(amount);
-  return { goal, days: Math.max(Math.ceil(denoise((goal - amount) / accrual.daily)), 1) };
+  const days = Math.max(Math.ceil(denoise((goal - amount) / accrual.daily)), 1);
+  return { goal, days, day: days > FARTHEST_DAYS ? null : dayAt(instant) + days };
 }

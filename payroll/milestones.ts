@@ -1,5 +1,5 @@
 import type { Milestone } from '@/models/stored';
-import { dayAt } from '@/units/days';
+import { DAY_MS, dayAt } from '@/units/days';
 import { denoise } from '@/units/rounding';
 
 import { valueAt } from './line';
@@ -22,7 +22,7 @@ function unrecorded(records: Mark[]): Mark[] {
 /** During a stretch under 15 hours, marks stand as they did when the counter stopped. */
 function isBehind(plan: Plan, mark: Mark, instant: number): boolean {
   const today = dayAt(instant);
-  const counting = plan.spans.findLast(({ counts, from }) => counts && from <= today);
+  const counting = plan.spans.findLast(({ eligible, from }) => eligible && from <= today);
   if (!counting) return false;
   const { state, accrual } = severanceOn(plan, Math.min(today, counting.to - 1));
   return state === 'accruing' && denoise(valueAt(accrual.amount, instant)) >= (mark.threshold ?? 0);
@@ -85,21 +85,31 @@ function withSilentRecords(
 export function afterWaiting(
   plan: Plan,
   records: Milestone[],
-  span: { since: number; now: number },
+  { onboarded, now, ...span }: { onboarded: number; since: number; now: number },
   newId: () => string,
 ): Milestone[] {
-  const since = Math.min(span.since, span.now);
-  const known = withSilentRecords(plan, records, since, newId);
-  return withRecords(known, crossings(plan, known, since, span.now), false, newId);
+  // Such a clock is wrong, or was wrong then: it neither earns nor takes back.
+  if (now < onboarded) return records;
+  // One dated ahead was reached by a wrong clock, and its real day is still to come.
+  const isPast = ({ reachedAt }: Milestone): boolean => Date.parse(reachedAt) <= now + DAY_MS;
+  const past = records.every(isPast) ? records : records.filter(isPast);
+  const since = Math.max(Math.min(span.since, now), onboarded);
+  const known = withSilentRecords(plan, past, since, newId);
+  return withRecords(known, crossings(plan, known, since, now), false, newId);
 }
 
-/** An edit records what it crosses silently, and arms again what it takes back. */
+/**
+ * An edit records what it crosses silently, and arms a silent record again when it takes it back.
+ * A corrected start date does so for one that was shown too.
+ */
 export function afterEdit(
   plan: Plan,
   records: Milestone[],
-  now: number,
+  { at, startMoved }: { at: number; startMoved: boolean },
   newId: () => string,
 ): Milestone[] {
-  const kept = records.filter((record) => !record.silent || isBehind(plan, record, now));
-  return withSilentRecords(plan, kept, now, newId);
+  const kept = records.filter(
+    (record) => !(record.silent || startMoved) || isBehind(plan, record, at),
+  );
+  return withSilentRecords(plan, kept, at, newId);
 }

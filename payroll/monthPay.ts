@@ -3,6 +3,7 @@ import { type Day, dayFromParts, midnight, partsOf } from '@/units/days';
 import { shiftMonths } from './calendar';
 import { type Line, lineThrough } from './line';
 import { type Plan, spansWithin } from './plan';
+import { type Operand, over, seconds, times, valueOf } from './sum';
 
 /** A stretch of a period on one monthly amount. */
 export interface PayShare {
@@ -21,16 +22,13 @@ export interface Period {
   total: number;
 }
 
-export function workedMs(share: PayShare, instant: number): number {
-  return Math.max(Math.min(instant, share.end) - share.start, 0);
-}
-
-export function earnedIn(share: PayShare, period: Omit<Period, 'total'>, instant: number): number {
-  return share.monthly * (workedMs(share, instant) / (period.end - period.start));
+export function earnedIn(share: PayShare, period: Omit<Period, 'total'>, instant: number): Operand {
+  const passed = Math.max(Math.min(instant, share.end) - share.start, 0);
+  return over(times(share.monthly, seconds(passed)), seconds(period.end - period.start));
 }
 
 function earnedBy(period: Omit<Period, 'total'>, instant: number): number {
-  return period.shares.reduce((sum, share) => sum + earnedIn(share, period, instant), 0);
+  return period.shares.reduce((sum, share) => sum + valueOf(earnedIn(share, period, instant)), 0);
 }
 
 export function periodOn(plan: Plan, day: Day): Period {
@@ -46,8 +44,8 @@ export function periodOn(plan: Plan, day: Day): Period {
     last: next - 1,
     start: midnight(first),
     end: midnight(next),
-    shares: spansWithin(plan, first, next).map(({ monthly, from, to }) => ({
-      monthly,
+    shares: spansWithin(plan, first, next).map(({ paid, from, to }) => ({
+      monthly: paid,
       start: midnight(from),
       end: midnight(to),
     })),
@@ -55,16 +53,11 @@ export function periodOn(plan: Plan, day: Day): Period {
   return { ...period, total: earnedBy(period, period.end) };
 }
 
-export function payLine(period: Period, day: Day): Line {
-  return lineThrough(day, earnedBy(period, midnight(day)), earnedBy(period, midnight(day + 1)));
+/** How much of the period has passed, from 0 to 100. It gives no amount away. */
+export function periodPercent({ start, end }: Period): Line {
+  return { start, end, from: 0, to: 100 };
 }
 
-export function payRates({
-  from,
-  to,
-  start,
-  end,
-}: Line): Record<'second' | 'hour' | 'day', number> {
-  const second = ((to - from) * 1000) / (end - start);
-  return { second, hour: second * 3600, day: to - from };
+export function payLine(period: Period, day: Day): Line {
+  return lineThrough(day, earnedBy(period, midnight(day)), earnedBy(period, midnight(day + 1)));
 }

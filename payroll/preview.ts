@@ -1,3 +1,4 @@
+import { WINDOW_MONTHS } from '@/constants/law';
 import { type Day, dayAt, midnight } from '@/units/days';
 import { cut } from '@/units/rounding';
 
@@ -17,11 +18,19 @@ export interface Preview {
   /** The day on which the change is fully reflected. */
   reflected: Comparison;
   today: Comparison;
+  /** Why today's difference is 0; null where it is not. */
+  unchangedBecause: 'notOwed' | 'lags' | 'lagsDc' | 'noEffect' | null;
 }
 
 function owedAt(plan: Plan, instant: number): number {
   const { accrual } = severanceOn(plan, dayAt(instant));
   return accrual ? cut(valueAt(accrual.amount, instant)) : 0;
+}
+
+export function fullyReflectedOn(plan: Plan, effective: Day): Day {
+  return plan.advanced.pensionType === 'DC'
+    ? anniversary(effective, 1)
+    : shiftMonths(effective, WINDOW_MONTHS);
 }
 
 /** Compares two histories that differ from the day `effective`, in whole won. */
@@ -31,8 +40,16 @@ export function previewChange(old: Plan, changed: Plan, effective: Day, now: num
     const after = owedAt(changed, instant);
     return { day: dayAt(instant), before, after, difference: after - before };
   };
-  const absorbed =
-    changed.advanced.pensionType === 'DC' ? anniversary(effective, 1) : shiftMonths(effective, 3);
+  const absorbed = fullyReflectedOn(changed, effective);
   const day = Math.max(absorbed, unlockDay(old) ?? absorbed, unlockDay(changed) ?? absorbed);
-  return { reflected: compareAt(Math.max(midnight(day), now)), today: compareAt(now) };
+  const reflected = compareAt(Math.max(midnight(day), now));
+  const today = compareAt(now);
+
+  function reason(): Preview['unchangedBecause'] {
+    if (today.difference !== 0) return null;
+    if (today.after === 0) return 'notOwed';
+    if (reflected.difference === 0) return 'noEffect';
+    return changed.advanced.pensionType === 'DC' ? 'lagsDc' : 'lags';
+  }
+  return { reflected, today, unchangedBecause: reason() };
 }

@@ -40,5 +40,8 @@ export function taxAt(accrual: Accrual, instant: number): RetirementTax {
   const origin = today - countedDays;
   const wholeYears = wholeYearsBetween(origin, today);
   const onAnniversary = anniversary(origin, wholeYears) === today && instant <= start;
-  return retirementTax(valueAt(accrual.amount, instant), wholeYears + (onAnniversary ? 0 : 1));
+  return retirementTax(
+    valueAt(accrual.amount, instant),
+    Math.max(wholeYears + (onAnniversary ? 0 : 1), 1),
+  );
 }

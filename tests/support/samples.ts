@@ -1,24 +1,34 @@
+import * as v from 'valibot';
+
 import {
+  type Absence,
   type AdvancedSettings,
   DEFAULTS,
+  firstProfile,
+  FORMAT_VERSION,
+  type HourlyPay,
+  type MonthlyPay,
   type Profile,
   type SalaryEntry,
+  salaryEntry,
   type SavedData,
+  type Workweek,
 } from '@/models/stored';
 import { buildPlan, type Plan } from '@/payroll/plan';
+import { dateOf, dayOf } from '@/units/days';
 
 /** Pay as the worked cases write it. */
-interface Terms {
-  from: string;
-  monthly?: number;
-  wage?: number;
-  hours?: number;
-}
+type Terms = { from: string; monthly?: number; wage?: number; hours?: number } & Partial<
+  HourlyPay | MonthlyPay
+>;
 
 export interface Sample {
   entries: Terms[];
   periodStartDay?: number;
   advanced?: Partial<AdvancedSettings>;
+  absences?: Omit<Absence, 'id' | 'createdAt'>[];
+  workweek?: Workweek | null;
+  payday?: number | null;
   profile?: Partial<Profile>;
 }
 
@@ -26,6 +36,20 @@ export interface Sample {
 export const NOON = '2027-01-06T03:00:00.000Z';
 
 export const SALARIED: Sample = { entries: [{ from: '2025-01-06', monthly: 3_000_000 }] };
+
+const NINE_TO_SIX = { start: '09:00', end: '18:00', breakStart: '12:00', breakEnd: '13:00' };
+export const OFFICE: Workweek = {
+  holidaysOff: true,
+  days: [...Array(5).fill(NINE_TO_SIX), null, null],
+};
+
+export function away(
+  firstDate: string,
+  lastDate: string | null,
+  monthlyPay: number = 0,
+): NonNullable<Sample['absences']>[number] {
+  return { kind: 'parental', firstDate, lastDate, monthlyPay };
+}
 
 /** 10,000 won an hour, with the weekly hours from each date. */
 export function hourly(...steps: [from: string, hours: number][]): Sample {
@@ -37,33 +61,28 @@ export function at(local: string): number {
   return new Date(local.length === 10 ? `${local}T00:00:00` : local).getTime();
 }
 
-function entry({ from, monthly, wage, hours }: Terms): SalaryEntry {
-  return {
-    id: `entry-${from}`,
+function entry({ from, monthly, wage, hours, ...rest }: Terms, index: number): SalaryEntry {
+  return v.parse(salaryEntry, {
+    ...rest,
+    id: `entry-${index}`,
     effectiveDate: from,
     createdAt: NOON,
-    monthlyAmount: monthly ?? null,
-    hourlyWage: wage ?? null,
-    weeklyHours: hours ?? null,
-  } as SalaryEntry;
+    monthlyAmount: monthly,
+    hourlyWage: wage,
+    weeklyHours: hours,
+  });
 }
 
-export function savedData({ entries, periodStartDay = 1, advanced, profile }: Sample): SavedData {
+export function savedData(sample: Sample): SavedData {
+  const { periodStartDay = 1, advanced, absences = [], workweek = null, payday = null } = sample;
+  const salaryEntries = sample.entries.map(entry);
+  const profile = firstProfile(salaryEntries[0]!, { id: 'profile', createdAt: NOON });
   return {
     ...DEFAULTS,
-    profile: {
-      id: 'profile',
-      payType: entries.at(-1)!.monthly ? 'monthly' : 'hourly',
-      startDate: entries[0]!.from,
-      periodStartDay,
-      theme: 'auto',
-      notifyMilestones: false,
-      createdAt: NOON,
-      hideAmounts: false,
-      ...profile,
-    },
-    salaryEntries: entries.map(entry),
+    profile: { ...profile, periodStartDay, workweek, payday, ...sample.profile },
+    salaryEntries,
     advancedSettings: { ...DEFAULTS.advancedSettings, ...advanced },
+    absences: absences.map((each, index) => ({ ...each, id: `absence-${index}`, createdAt: NOON })),
   };
 }
 
@@ -81,10 +100,21 @@ export function longHistory(count: number, daysApart: number = 29): Terms[] {
   });
 }
 
+/** Ten days off in every 140, up to late 2026. */
+export function manyAbsences(count: number): Sample['absences'] {
+  return Array.from({ length: count }, (_, index) => {
+    const first = dayOf('2026-11-10') - (count - 1 - index) * 140;
+    return away(dateOf(first), dateOf(first + 9));
+  });
+}
+
 /** The storage keys and values that hold some saved data. */
-export function storedPairs(data: Partial<SavedData>): [string, string][] {
+export function storedPairs(
+  data: Partial<SavedData>,
+  version: number = FORMAT_VERSION,
+): [string, string][] {
   return Object.entries(data).map(([key, value]) => [
     `sst.${key}`,
-    JSON.stringify({ version: 1, data: value }),
+    JSON.stringify({ version, data: value }),
   ]);
 }

@@ -3,7 +3,7 @@ import { cutDigits } from '@/units/rounding';
 
 export const MASK = '•••••';
 
-function grouped(digits: string): string {
+export function grouped(digits: string): string {
   return digits.replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
@@ -17,9 +17,12 @@ export function formatNumber(value: number, decimals: number = 0): string {
   return numberParts(value, decimals).join('');
 }
 
-/** A count that may have decimals, with none shown that it does not need. */
+/** A typed count, cut to two decimals at most: 14.999999 hours must not read as 15. */
 export function formatDecimal(value: number): string {
-  return formatNumber(value, 5).replace(/\.?0+$/, '');
+  return value
+    .toFixed(12)
+    .replace(/(\.\d\d)\d+/, '$1')
+    .replace(/\.?0+$/, '');
 }
 
 function withWonSign(figure: string): string {
@@ -60,5 +63,5 @@ export function formatDays(count: number): string {
 }
 
 export function formatHours(hours: number): string {
-  return t('unit.hours', { hours: formatDecimal(hours) });
+  return t('unit.hours', { shown: formatDecimal(hours) });
 }

@@ -19,3 +19,14 @@ export function formatDay(day: Day, pattern: Pattern = 'date'): string {
 export function formatDayRange({ first, last }: { first: Day; last: Day }): string {
   return `${formatDay(first, 'monthDay')}–${formatDay(last, 'monthDay')}`;
 }
+
+// 5 January 1970.
+const A_MONDAY = 4;
+
+/** Monday is 0. */
+export function formatWeekday(
+  weekday: number,
+  pattern: 'weekday' | 'shortWeekday' = 'weekday',
+): string {
+  return formatDay(A_MONDAY + weekday, pattern);
+}

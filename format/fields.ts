@@ -3,98 +3,140 @@ import * as v from 'valibot';
 import * as limits from '@/constants/limits';
 import type { Strings } from '@/locales/en';
 import { t } from '@/locales/i18n';
-import { isCalendarDate } from '@/models/stored';
-import { dateOf, type Day, dayFromParts, partsOf } from '@/units/days';
+import { anniversary } from '@/payroll/calendar';
+import { dateOf, type Day, isCalendarDate } from '@/units/days';
+import { isTimeOfDay } from '@/units/times';
 
 import { formatNumber, formatWon } from './amounts';
-import { hasStrayComma, readDecimal, readWon, tidy } from './typed';
+import { isWronglyGrouped, type Per, readDays, readHours, readWon, statedPer, tidy } from './typed';
 
 export type Field<Value> = v.GenericSchema<string, Value>;
+export type ErrorName = keyof Strings['error'];
 
 /** A field's error, worded when it occurs so that it is in the current language. */
-export function message(key: keyof Strings['error']): () => string {
+export function message(key: ErrorName): () => string {
   return () =>
     t(`error.${key}`, {
       maxAmount: formatWon(limits.MAX_AMOUNT),
       minHours: limits.MIN_WEEKLY_HOURS,
       maxHours: limits.MAX_WEEKLY_HOURS,
       maxLeave: limits.MAX_LEAVE_DAYS,
+      maxLeaveHours: formatNumber(limits.MAX_LEAVE_HOURS),
       maxPeriodDay: limits.MAX_PERIOD_START_DAY,
+      maxPayday: limits.MAX_PAYDAY,
       earliestYear: limits.EARLIEST_YEAR,
       maxYears: limits.MAX_YEARS_AHEAD,
       maxEntries: formatNumber(limits.MAX_ENTRIES),
+      maxAbsences: limits.MAX_ABSENCES,
     });
 }
 
-const isBlank = (text: string): boolean => tidy(text) === '';
+export const isBlank = (text: string): boolean => tidy(text) === '';
 
-export const amount: Field<number> = v.pipe(
-  v.string(),
-  v.check((text) => !isBlank(text), message('amountMissing')),
-  v.check((text) => !Number.isNaN(readWon(text)), message('amountUnreadable')),
-  v.check((text) => !hasStrayComma(text), message('amountCommas')),
-  v.transform(readWon),
-  v.maxValue(limits.MAX_AMOUNT, message('amountTooLarge')),
-);
-
-export const wage: Field<number> = v.pipe(amount, v.minValue(1, message('amountTooSmall')));
-
-function decimalBetween(min: number, max: number, error: () => string): Field<number> {
+/** Any number of won. A label for another period, such as `연봉` on a month's pay, is refused. */
+export function won(per: Per | null): Field<number> {
   return v.pipe(
     v.string(),
-    v.transform(readDecimal),
-    v.check((value) => value >= min && value <= max, error),
+    v.check((text) => !isBlank(text), message('amountMissing')),
+    v.check((text) => !Number.isNaN(readWon(text)), message('amountUnreadable')),
+    v.check((text) => !isWronglyGrouped(text), message('amountCommas')),
+    v.check(
+      (text) => !per || (statedPer(text) ?? per) === per,
+      message(`amountPer_${per ?? 'month'}`),
+    ),
+    v.transform(readWon),
   );
 }
 
-export const weeklyHours = decimalBetween(
-  limits.MIN_WEEKLY_HOURS,
-  limits.MAX_WEEKLY_HOURS,
-  message('hours'),
+export function amount(per: Per | null): Field<number> {
+  return v.pipe(won(per), v.maxValue(limits.MAX_AMOUNT, message('amountTooLarge')));
+}
+
+/** Holds a salary or a wage to its limits. */
+export function asPay(field: Field<number>): Field<number> {
+  return v.pipe(
+    field,
+    v.minValue(1, message('amountTooSmall')),
+    v.maxValue(limits.MAX_AMOUNT, message('amountTooLarge')),
+  );
+}
+
+function count(reader: (text: string) => number) {
+  return (min: number, max: number, error: ErrorName): Field<number> =>
+    v.pipe(
+      v.string(),
+      v.transform(reader),
+      v.check((value) => value >= min && value <= max, message(error)),
+    );
+}
+
+export const hoursBetween = count(readHours);
+const daysBetween = count(readDays);
+
+function wholeDaysUpTo(max: number, error: ErrorName): Field<number> {
+  return v.pipe(daysBetween(1, max, error), v.integer(message(error)));
+}
+
+export const weeklyHours = hoursBetween(limits.MIN_WEEKLY_HOURS, limits.MAX_WEEKLY_HOURS, 'hours');
+export const oneWeek = hoursBetween(0, limits.MAX_WEEKLY_HOURS, 'oneWeek');
+export const leaveHours = hoursBetween(0, limits.MAX_LEAVE_HOURS, 'leaveHours');
+export const leaveDays = daysBetween(0, limits.MAX_LEAVE_DAYS, 'leave');
+export const daysPerWeek = wholeDaysUpTo(7, 'daysPerWeek');
+export const periodStartDay = wholeDaysUpTo(limits.MAX_PERIOD_START_DAY, 'periodDay');
+
+export const payday: Field<number> = v.pipe(
+  v.string(),
+  v.transform((text) => text.replace('말일', String(limits.MAX_PAYDAY))),
+  wholeDaysUpTo(limits.MAX_PAYDAY, 'payday'),
 );
 
-export const leaveDays = decimalBetween(0, limits.MAX_LEAVE_DAYS, message('leave'));
-
-export const periodStartDay: Field<number> = v.pipe(
-  decimalBetween(1, limits.MAX_PERIOD_START_DAY, message('periodDay')),
-  v.integer(message('periodDay')),
-);
+/** A field that does not apply, so that its text neither counts nor blocks saving. */
+export function ignored<Value>(value: Value): Field<Value> {
+  return v.pipe(
+    v.string(),
+    v.transform(() => value),
+  );
+}
 
 /** A field that may be left blank, which then reads as `blank`. */
 export function orBlank<Value, Blank>(field: Field<Value>, blank: Blank): Field<Value | Blank> {
-  const empty = v.pipe(
-    v.string(),
-    v.transform(() => blank),
-  );
-  return v.lazy((text) => (isBlank(String(text)) ? empty : field));
+  return v.lazy((text) => (isBlank(String(text)) ? ignored(blank) : field));
 }
 
-const date: Field<string> = v.pipe(
-  v.string(),
-  v.nonEmpty(message('dateMissing')),
-  v.check(isCalendarDate, message('dateUnreadable')),
-);
+export const time: Field<string> = v.pipe(v.string(), v.check(isTimeOfDay, message('time')));
+
+export const latestDay = (today: Day): Day => anniversary(today, limits.MAX_YEARS_AHEAD);
+
+function dateBetween(
+  earliest: string,
+  early: ErrorName,
+  latest: Day,
+  late: ErrorName,
+): Field<string> {
+  return v.pipe(
+    v.string(),
+    v.nonEmpty(message('dateMissing')),
+    v.minValue(earliest, message(early)),
+    v.check(isCalendarDate, message('dateUnreadable')),
+    v.maxValue(dateOf(latest), message(late)),
+  );
+}
 
 export function startDate(today: Day): Field<string> {
-  const { year, month, date: dayOfMonth } = partsOf(today);
-  const latest = dateOf(dayFromParts(year + limits.MAX_YEARS_AHEAD, month, dayOfMonth));
-  return v.pipe(
-    date,
-    v.minValue(`${limits.EARLIEST_YEAR}-01-01`, message('dateTooEarly')),
-    v.maxValue(latest, message('dateTooLate')),
+  return dateBetween(
+    `${limits.EARLIEST_YEAR}-01-01`,
+    'dateTooEarly',
+    latestDay(today),
+    'dateTooLate',
   );
 }
 
 export function effectiveDate(start: string, today: Day): Field<string> {
-  return v.pipe(startDate(today), v.minValue(start, message('dateBeforeStart')));
+  return dateBetween(start, 'dateBeforeStart', latestDay(today), 'dateTooLate');
 }
 
 export function dateInService(start: string, today: Day): Field<string> {
-  return v.pipe(
-    date,
-    v.minValue(start, message('dateBeforeStart')),
-    v.maxValue(dateOf(today), message('dateInFuture')),
-  );
+  return dateBetween(start, 'dateBeforeStart', today, 'dateInFuture');
 }
 
 /** The field's value, or null while its text is not valid. */
@@ -102,6 +144,13 @@ export function read<Input, Value>(
   schema: v.GenericSchema<Input, Value>,
   input: Input,
 ): Value | null {
-  const result = v.safeParse(schema, input);
+  const result = v.safeParse(schema, input, { abortEarly: true });
   return result.success ? result.output : null;
+}
+
+/** A form's schema, chosen by its own text: which fields apply depends on the answers. */
+export function dependingOn<Text, Value>(
+  choose: (text: Text) => v.GenericSchema<unknown, Value>,
+): v.GenericSchema<Text, Value> {
+  return v.lazy((text) => choose(text as Text)) as v.GenericSchema<Text, Value>;
 }

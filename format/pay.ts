@@ -1,49 +1,8 @@
-import * as v from 'valibot';
-
 import { t } from '@/locales/i18n';
-import type { Pay, PayType } from '@/models/stored';
+import type { Absence, Pay } from '@/models/stored';
+import type { Salary } from '@/payroll/salary';
 
-import { formatHours, formatNumber, formatWon, type WonFormat } from './amounts';
-import * as fields from './fields';
-
-/** Pay as it stands in a form. The other type's text is kept, so switching loses nothing. */
-export interface PayText {
-  payType: PayType;
-  monthlyAmount: string;
-  hourlyWage: string;
-  weeklyHours: string;
-}
-
-export const payFields: v.GenericSchema<PayText, Pay> = v.pipe(
-  v.variant('payType', [
-    v.object({
-      payType: v.literal('monthly'),
-      monthlyAmount: fields.wage,
-      hourlyWage: v.string(),
-      weeklyHours: v.string(),
-    }),
-    v.object({
-      payType: v.literal('hourly'),
-      monthlyAmount: v.string(),
-      hourlyWage: fields.wage,
-      weeklyHours: fields.weeklyHours,
-    }),
-  ]),
-  v.transform((pay): Pay =>
-    pay.payType === 'monthly'
-      ? { monthlyAmount: pay.monthlyAmount, hourlyWage: null, weeklyHours: null }
-      : { monthlyAmount: null, hourlyWage: pay.hourlyWage, weeklyHours: pay.weeklyHours },
-  ),
-);
-
-export function payText(payType: PayType, pay?: Pay): PayText {
-  return {
-    payType,
-    monthlyAmount: pay?.monthlyAmount ? formatNumber(pay.monthlyAmount) : '',
-    hourlyWage: pay?.hourlyWage ? formatNumber(pay.hourlyWage) : '',
-    weeklyHours: pay?.weeklyHours ? String(pay.weeklyHours) : '',
-  };
-}
+import { formatHours, formatRoundWon, type WonFormat } from './amounts';
 
 export function formatPay(pay: Pay, won: WonFormat): string {
   return pay.monthlyAmount === null
@@ -51,15 +10,14 @@ export function formatPay(pay: Pay, won: WonFormat): string {
     : won(pay.monthlyAmount);
 }
 
-/** The sum that turns an hourly wage into a month. */
-export function formatConversion(
-  pay: { hourlyWage: number; weeklyHours: number },
-  holidayHours: number,
-  won: WonFormat = formatWon,
-): string {
-  return t(holidayHours > 0 ? 'hourly.withHoliday' : 'hourly.withoutHoliday', {
-    hours: formatHours(pay.weeklyHours),
-    holiday: formatHours(holidayHours),
-    wage: won(pay.hourlyWage),
+/** The line under month pay. */
+export function payNote(absence: Absence | null): string {
+  if (!absence) return t('pay.spread');
+  return t(absence.monthlyPay > 0 ? 'absence.paidNote' : 'absence.unpaidNote', {
+    during: t(`absence.during_${absence.kind}`),
   });
+}
+
+export function formatSalary({ amount, per }: Salary): string {
+  return t(`salary.${per}Amount`, { amount: formatRoundWon(amount) });
 }

@@ -1,7 +1,11 @@
 import { t } from '@/locales/i18n';
 import type { AdvancedSettings } from '@/models/stored';
+import type { Plan } from '@/payroll/plan';
+import { type Severance, unlockDay } from '@/payroll/severance';
+import type { Step } from '@/payroll/steps';
 
-import { formatDays, formatNumber } from './amounts';
+import { formatDays, formatNumber, type WonFormat } from './amounts';
+import { formatDay } from './dates';
 
 type Standing =
   { state: 'prehire' | 'locked'; daysLeft: number } | { state: 'ineligible' | 'accruing' };
@@ -30,4 +34,41 @@ export function severanceHeadline(standing: Standing, advanced: AdvancedSettings
         text: null,
       };
   }
+}
+
+/** The sentences of the under-15-hours banner. */
+export function underHoursLines(severance: Severance, won: WonFormat): string[] {
+  if (severance.state !== 'ineligible') return [t('severance.ineligible')];
+  const { fourWeeks, countedDays, accrual } = severance;
+  return [
+    t(fourWeeks ? `severance.fourWeeks_${fourWeeks}` : 'severance.ineligible'),
+    ...(countedDays > 0 ? [t('severance.kept', { days: formatDays(countedDays) })] : []),
+    ...(accrual ? [t('severance.owed', { amount: won(accrual.amount.from) })] : []),
+  ];
+}
+
+/** A state without a counter, in the few words that the desk clock has room for. */
+export function briefStanding(severance: Severance, plan: Plan): { figure: string; note: string } {
+  const figure = severanceHeadline(severance, plan.advanced).text ?? '';
+  if (severance.state === 'ineligible') {
+    return { figure: t(severance.countedDays > 0 ? 'desk.paused' : 'desk.none'), note: figure };
+  }
+  if (severance.state === 'prehire') {
+    const starts = t('severance.startsOn', { date: formatDay(plan.startDay) });
+    return { figure, note: severance.underHours ? `${starts}\n${t('desk.underHours')}` : starts };
+  }
+  const unlock = unlockDay(plan);
+  return {
+    figure,
+    note:
+      unlock === null ? t('desk.neverUnlocks') : t('desk.unlocksOn', { date: formatDay(unlock) }),
+  };
+}
+
+export function stepWords(step: Step): string {
+  if (step.cause !== 'window') return t(`step.${step.cause}`);
+  const { direction, days, daysBefore } = step;
+  const apart = Math.abs(days - daysBefore);
+  const change = apart === 1 ? t('step.oneDay') : formatDays(apart);
+  return t(`step.${direction}`, { change, days, daysBefore });
 }

@@ -1,176 +1,107 @@
 import { t } from '@/locales/i18n';
-import type { Accrual } from '@/payroll/accrual';
-import type { Contributions } from '@/payroll/contributions';
-import type { DayFigures } from '@/payroll/figures';
-import { valueAt } from '@/payroll/line';
-import { earnedIn, workedMs } from '@/payroll/monthPay';
-import { type Plan, spanOn } from '@/payroll/plan';
-import { holidayHours, workingDayHours } from '@/payroll/wage';
-import { dayAt } from '@/units/days';
+import { combine, type Operand, type Sum, valueOf } from '@/payroll/sum';
+import type { WorkedStep } from '@/payroll/working';
+import { cutDigits } from '@/units/rounding';
 
-import { formatDays, formatDecimal, formatNumber, type WonFormat } from './amounts';
-import { formatDay, formatDayRange } from './dates';
-import { formatConversion } from './pay';
-import { severanceHeadline } from './severance';
+import { formatDays, formatWon, grouped, MASK } from './amounts';
+import { formatDay } from './dates';
 
-interface Sum {
+export interface WorkedLine {
   label: string;
   value: string;
+  /** The sum, where the value is not simply given. */
   note?: string;
 }
 
-interface Inputs {
-  plan: Plan;
-  figures: DayFigures;
-  now: number;
-  won: WonFormat;
+/** Text, and what a calculator makes of it. */
+interface Printed {
+  text: string;
+  value: number;
+  /** A sum or a difference, which needs brackets as a factor. */
+  loose: boolean;
 }
 
-function paySums({ plan, figures: { day, period, pay }, now, won }: Inputs): Sum[] {
-  const { entry, monthly } = spanOn(plan, day);
-  const shares = period.shares.filter(({ start }) => start <= now);
-  const total = { label: t('pay.title'), value: won(valueAt(pay, now), 2) };
-  const shareSums = shares.map((share) => ({
-    label: t('breakdown.share', { date: formatDay(dayAt(share.start), 'monthDay') }),
-    value: won(earnedIn(share, period, now), 2),
-    note: t('breakdown.shareFormula', {
-      monthly: won(share.monthly, 2),
-      worked: formatNumber(workedMs(share, now) / 1000),
-      length: formatNumber((period.end - period.start) / 1000),
-    }),
-  }));
-  return [
-    {
-      label: t('breakdown.monthly'),
-      value: won(monthly, 2),
-      note:
-        entry.hourlyWage === null ? undefined : formatConversion(entry, holidayHours(entry), won),
-    },
-    ...(shareSums.length === 1 ? [{ ...shareSums[0], ...total }] : [...shareSums, total]),
-  ];
+type Rounding = (value: number) => string;
+
+const FEWEST_DECIMALS = 2;
+const MOST_DECIMALS = 9;
+const DAY_COUNTS: WorkedStep['name'][] = ['serviceDays', 'daysLeft'];
+
+/** Shortest first. Rounding up is for a result that lies exactly on a printed digit. */
+const ROUNDINGS = Array.from({ length: MOST_DECIMALS - FEWEST_DECIMALS + 1 }).flatMap(
+  (_, extra): Rounding[] => {
+    const decimals = FEWEST_DECIMALS + extra;
+    return [
+      (value) => value.toFixed(decimals),
+      (value) => (value + 0.499 / 10 ** decimals).toFixed(decimals),
+    ];
+  },
+);
+
+function printNumber(digits: string): Printed {
+  const [whole = '', fraction = ''] = digits.split('.');
+  return {
+    text: `${grouped(whole)}.${fraction}`.replace(/\.?0*$/, ''),
+    value: Number(digits),
+    loose: false,
+  };
 }
 
-function averageWageSums(
-  { plan, figures: { day }, now, won }: Inputs,
-  { wage, ordinary, amount, serviceDays }: Accrual & { basis: 'averageWage' },
-  label: string,
-): Sum[] {
-  const { advanced } = plan;
-  const { entry } = spanOn(plan, day);
-  const eightHours =
-    entry.hourlyWage === null
-      ? `${won(entry.monthlyAmount)} ÷ 209 × 8`
-      : `${won(entry.hourlyWage)} × 8`;
-  const extras = [
-    ['allowance', `${won(advanced.monthlyFixedAllowance)} × 3`],
-    ['overtime', `${won(advanced.monthlyOvertime)} × 3`],
-    ['bonus', `${won(advanced.annualBonus)} × 3 ÷ 12`],
-    ['leave', `${eightHours} × ${formatDecimal(advanced.unusedLeaveDays)} × 3 ÷ 12`],
-  ] as const;
-  const timesService = `× 30 × ${formatDecimal(valueAt(serviceDays, now))} ÷ 365`;
-  const ordinaryFormula =
-    entry.hourlyWage === null
-      ? `${won(entry.monthlyAmount + advanced.monthlyFixedAllowance)} ÷ 209 × 8`
-      : `${won(entry.hourlyWage)} × ${formatDecimal(workingDayHours(entry.weeklyHours))}`;
-
-  return [
-    {
-      label: t('breakdown.window'),
-      value: won(wage.pay, 2),
-      note: `${formatDayRange({ first: wage.windowStart, last: day - 1 })}: ${wage.months.map((month) => won(month, 2)).join(' + ')}`,
-    },
-    ...extras
-      .filter(([part]) => wage[part] > 0)
-      .map(([part, note]) => ({ label: t(`breakdown.${part}`), value: won(wage[part], 2), note })),
-    {
-      label: t('breakdown.averageWage'),
-      value: won(wage.daily, 2),
-      note: `${won(wage.total, 2)} ÷ ${formatDays(wage.windowDays)}`,
-    },
-    {
-      label,
-      value: won(valueAt(amount, now), 2),
-      note: `${won(wage.total, 2)} ÷ ${wage.windowDays} ${timesService}`,
-    },
-    ...(ordinary
-      ? [
-          {
-            label: t('severance.ordinary'),
-            value: won(valueAt(ordinary.amount, now)),
-            note: `${ordinaryFormula} ${timesService}`,
-          },
-        ]
-      : []),
-  ];
-}
-
-function contributionSums(
-  { now, won }: Inputs,
-  { amount, serviceDays }: Accrual,
-  { balance, years, yearlyWage, yearLength }: Contributions,
-  label: string,
-): Sum[] {
-  const formula = (wage: number, days: number, length: number): string =>
-    t('breakdown.contributionFormula', { wage: won(wage, 2), days: formatDecimal(days), length });
-  const total = valueAt(amount, now);
-  return [
-    ...(balance
-      ? [
-          {
-            label: t('breakdown.balance', { date: formatDay(balance.day) }),
-            value: won(balance.amount),
-          },
-        ]
-      : []),
-    ...years
-      .filter(({ countedDays }) => countedDays > 0)
-      .map((year) => ({
-        label: t('breakdown.contributionYear', { date: formatDay(year.from) }),
-        value: won(year.amount, 2),
-        note: formula(year.meanWage, year.countedDays, year.length),
-      })),
-    {
-      label: t('preview.today'),
-      value: won(total - amount.from, 2),
-      note: formula(yearlyWage, valueAt(serviceDays, now) - serviceDays.from, yearLength),
-    },
-    { label, value: won(total, 2) },
-  ];
-}
-
-function severanceSums(inputs: Inputs): Sum[] {
-  const { plan, figures, now } = inputs;
-  const { severance } = figures;
-  if (severance.state === 'prehire') return [];
-
-  const { accrual, countedDays } = severance;
-  const headline = severanceHeadline(severance, plan.advanced);
-  const sums: Sum[] = [
-    {
-      label: t('breakdown.serviceDays'),
-      value: formatDecimal(accrual ? valueAt(accrual.serviceDays, now) : countedDays),
-      note: t('breakdown.serviceFormula', { date: formatDay(plan.serviceStart) }),
-    },
-  ];
-  if (severance.state === 'locked') {
-    const note = `${countedDays + severance.daysLeft} − ${countedDays}`;
-    sums.push({ label: headline.label, value: formatDays(severance.daysLeft), note });
+function printSum(sum: Sum, given: Set<Operand>, round: Rounding): Printed {
+  if ('unit' in sum) {
+    const count = printNumber(sum.value.toFixed(MOST_DECIMALS));
+    const text = t(`unit.${sum.unit}`, { count: count.value, shown: count.text });
+    return { ...count, text: text.replace(' ', '\u00A0') };
   }
-  if (!accrual) return sums;
-
-  const label = {
-    accruing: headline.label,
-    locked: t('severance.sinceSettlement'),
-    ineligible: t('breakdown.keptAmount'),
-  }[severance.state];
-  return sums.concat(
-    accrual.basis === 'averageWage'
-      ? averageWageSums(inputs, accrual, label)
-      : contributionSums(inputs, accrual, accrual.contributions, label),
+  const { operator, operands } = sum;
+  const loose = operator === '+' || operator === '−';
+  const parts = operands.map((operand) =>
+    typeof operand === 'number' || given.has(operand)
+      ? printNumber(round(valueOf(operand)))
+      : printSum(operand, given, round),
   );
+  return {
+    text: parts
+      .map((part) => (part.loose && !loose ? `(${part.text})` : part.text))
+      .join(` ${operator}\u00A0`),
+    value: valueOf(
+      combine(
+        operator,
+        parts.map(({ value }) => value),
+      ),
+    ),
+    loose,
+  };
 }
 
-/** The user's own numbers, line by line. Results come from `payroll/`; this only words them. */
-export function workedSums(inputs: Inputs): Sum[] {
-  return [...paySums(inputs), ...severanceSums(inputs)];
+/** With as few digits as give the printed result when the line is redone. */
+function formula(sum: Sum, given: Set<Operand>, decimals: number): string {
+  const cutTo = (value: number): number => Number(cutDigits(value, decimals).join('.'));
+  const result = cutTo(sum.value);
+  const agrees = (round: Rounding): boolean => {
+    const { value } = printSum(sum, given, round);
+    return cutTo(value) === result && value >= result * (1 - 4 * Number.EPSILON);
+  };
+  return printSum(sum, given, ROUNDINGS.find(agrees) ?? ROUNDINGS.at(-1)!).text;
+}
+
+/** The user's own numbers, line by line. Operands come from `payroll/`; this only prints them. */
+export function workedLines(steps: WorkedStep[], hidden: boolean): WorkedLine[] {
+  const isDays = ({ name }: WorkedStep): boolean => DAY_COUNTS.includes(name);
+  const given = new Set(steps.filter((step) => !isDays(step)).map(({ sum }) => sum));
+  return steps.map((step) => {
+    const { name, sum, first, last } = step;
+    const [from, to] = [first, last].map((day) => (day === undefined ? '' : formatDay(day)));
+    const label = t(`breakdown.${name}`, { from, to });
+    if (hidden && !isDays(step)) return { label, value: MASK };
+    const decimals = name === 'ordinary' || cutDigits(valueOf(sum), 2)[1] === '00' ? 0 : 2;
+    return {
+      label,
+      value: isDays(step) ? formatDays(valueOf(sum)) : formatWon(valueOf(sum), decimals),
+      note:
+        typeof sum === 'number' || 'unit' in sum
+          ? undefined
+          : formula(sum, given, name === 'ordinary' ? 0 : 2),
+    };
+  });
 }

@@ -5,7 +5,7 @@ export const settings = {
     employment: 'Started {{date}} · period starts on day {{day}}',
     advancedCaption: 'Bonus, allowances, pension, interim settlement, tax',
     display: 'Privacy and alerts',
-    hideCaption: 'On Home, the desk clock, the history, widgets and notifications',
+    hideCaption: 'On screens, widgets and notifications',
     notify: 'Milestone notifications',
     notifyCaption: 'Your first anniversary, ₩1M and ₩10M',
     notifyDenied:
@@ -18,6 +18,10 @@ export const settings = {
     deleteBody:
       'Your pay, history and settings are removed from this device. This cannot be undone.',
     deleteFailed: 'Some data could not be deleted. Please try again.',
+    weeklyHours: '{{hours}} a week',
+    payday: 'paid on day {{day}}',
+    noSchedule: 'Count down to clocking out and to payday',
+    data: 'Your data',
   },
   theme: {
     legend: 'Theme',

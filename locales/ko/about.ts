@@ -20,12 +20,21 @@ export const about = {
   about: {
     device: '이 기기에만 저장해요',
     deviceText:
-      '급여, 날짜, 설정은 이 기기에만 있어요. 회원가입도 광고도 백업도 없어서 휴대폰을 바꾸면 다시 입력해야 해요.',
+      '급여, 날짜, 설정은 이 기기에만 있어요. 회원가입도 광고도 없어요. 기기를 바꿀 때는 설정에서 백업 파일을 만들어 새 기기에서 복원해 주세요.',
     limits: '계산에 넣지 않은 것',
     limitsText:
-      '모든 금액은 세금과 4대 보험료를 떼기 전이에요. 무급 휴직, 결근, 야간·휴일 가산수당, 운용 수익, 회사별 규정은 반영하지 않아요. 실제 금액은 급여명세서와 회사의 계산을 확인해 주세요.',
+      '금액은 세금과 4대 보험료를 떼기 전이에요. 결근, 근속에서 빠지는 휴직, 운용 수익, 회사별 규정은 반영하지 않아요. 실제 금액은 급여명세서와 회사의 계산을 확인해 주세요.',
     fonts: '글꼴',
     fontsText:
       'Nunito(© 2014 The Nunito Project Authors)와 Space Mono(© 2016 The Space Mono Project Authors)는 SIL Open Font License 1.1, Material Design Icons(Pictogrammers)는 Apache License 2.0을 따라요.',
+    install: '홈 화면에 추가하기',
+    installText:
+      '아이폰은 Safari의 공유 버튼에서 ‘홈 화면에 추가’를, 안드로이드와 컴퓨터는 브라우저 메뉴에서 ‘설치’를 눌러 주세요. 인터넷 없이도 열려요.\n\nSafari는 7일 동안 열지 않은 사이트의 데이터를 지우지만 홈 화면 앱은 그대로 둬요. 아이폰의 홈 화면 앱은 빈 상태로 시작하니, 설정에서 백업하고 추가한 뒤 복원해 주세요.',
+  },
+  web: {
+    newBuild: '새 버전이 준비됐어요.',
+    restart: '다시 시작',
+    storageRisk: '브라우저가 기록을 지울 수 있어요. 백업하고 홈 화면에 추가해 두세요.',
+    howToKeep: '방법 보기',
   },
 };

@@ -5,7 +5,7 @@ export const settings = {
     employment: '{{date}} 입사 · 매월\u00A0{{day}}일\u00A0시작',
     advancedCaption: '상여금, 수당, 퇴직연금, 중간정산, 세금',
     display: '개인정보와 알림',
-    hideCaption: '홈, 탁상시계, 급여 이력, 위젯, 알림에서 가려요',
+    hideCaption: '화면, 위젯, 알림에서 금액을 가려요',
     notify: '기념일 알림',
     notifyCaption: '입사 1주년, 퇴직금 100만\u00A0원과 1,000만\u00A0원',
     notifyDenied:
@@ -17,6 +17,10 @@ export const settings = {
     deleteTitle: '모든 데이터를 삭제할까요?',
     deleteBody: '급여, 이력, 설정이 이 기기에서 지워져요. 되돌릴 수 없어요.',
     deleteFailed: '일부 데이터를 지우지 못했어요. 다시 시도해 주세요.',
+    weeklyHours: '주 {{hours}}',
+    payday: '월급날 {{day}}일',
+    noSchedule: '퇴근과 월급날까지 남은 시간을 세어 드려요',
+    data: '내 데이터',
   },
   theme: {
     legend: '테마',

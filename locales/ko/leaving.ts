@@ -1,0 +1,52 @@
+export const leaving = {
+  leaving: {
+    lastDay: '마지막 근무일',
+    dayBefore: '하루 전',
+    dayAfter: '하루 뒤',
+    owed: '받을 퇴직금',
+    afterTax: '세금을 떼면',
+    curve: '마지막 근무일에 따른 퇴직금 그래프',
+    mark_unlock: '퇴직금 생기는 날',
+    mark_anniversary: '입사 {{years}}주년',
+    mark_raise: '인상분 모두 반영',
+    statement: '예상 명세',
+    leavingDay: '퇴직일',
+    serviceDays: '재직일수',
+    averageWage: '1일 평균임금',
+    dueDay: '지급 기한',
+    lateInterest:
+      '기한을 넘기면 연 {{percent}}% 지연이자가 붙고, {{years}}년 안에 청구할 수 있어요.',
+    irp: '{{amount}}이 넘으면 만 {{age}}세 미만은 IRP 계좌로 받고, 세금은 찾을 때 내요.',
+    tooShort: '근속이 1년이 안 돼서 퇴직금이 없어요.',
+    tooFewHours: '주 15시간 이상 일한 기간이 모자라 퇴직금이 없어요.',
+    owedFrom: '{{date}}까지 일하면 받을 수 있어요.',
+    never: '입력한 근무시간대로라면 앞으로도 생기지 않아요.',
+    disclaimer: '예상 금액이고 세금은 참고용이에요. 여기서 고른 날짜와 금액은 저장하지 않아요.',
+  },
+  advice: {
+    plain: '{{words}}.',
+    onAverageWage: '회사가 평균임금으로 계산한다면, {{words}}.',
+    qualify: '{{days}}만 더 일하면 퇴직금 약 {{amount}}이 생겨요',
+    betterDay: '{{date}}까지 일할 때 세후 {{amount}}을 더 받아요',
+    bestDay: '앞뒤 2주 중에 이날이 세후 금액이 가장 많아요',
+    fall: '줄어든 급여가 반영돼 {{date}}에는 {{amount}} 적어져요',
+    raise: '{{date}}까지 일하면 인상분이 모두 반영돼 {{amount}} 늘어요',
+    annualLeave:
+      '{{date}}까지 일하면 연차 {{days}}도 새로 생겨요(5인 이상 사업장, 출근율 80% 이상)',
+  },
+  payout: {
+    title: '회사 계산과 비교하기',
+    stated: '회사가 알려 준 세전 퇴직금',
+    payslips: '실제 받은 3개월 급여 (선택)',
+    payslipsHelp: '{{dates}}의 세전 급여와 수당을 더해 주세요. 상여금과 연차수당은 빼요.',
+    inUse: '직접 입력한 3개월 급여로 계산했어요. 조언과 그래프는 급여 이력 기준이에요.',
+    fromOwed: '예상 금액과의 차이',
+    fromAverage: '평균임금 기준과의 차이',
+    fromOrdinary: '통상임금 기준과의 차이',
+    lower:
+      '회사 금액이 예상보다 적어요. 계산에 넣은 항목이 다를 수 있으니 먼저 산정 내역을 요청해 보세요. 고용노동부 상담은 1350이에요.',
+    belowOrdinary:
+      '평균임금 기준은 채웠지만 통상임금 기준보다는 적어요. 어느 기준인지 회사에 물어보세요. 고용노동부 상담은 1350이에요.',
+    enough: '회사 금액이 예상과 같거나 더 많아요.',
+  },
+};

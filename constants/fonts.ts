@@ -1,15 +1,10 @@
-import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
-import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
-import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
-import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
 import { Platform } from 'react-native';
 
-export const FONT_FILES = {
-  Nunito_400Regular,
-  Nunito_600SemiBold,
-  Nunito_700Bold,
-  SpaceMono_700Bold,
-};
+import Icons from '@/assets/fonts/Icons.ttf';
+
+import * as textFonts from './textFonts';
+
+export const FONT_FILES = { ...textFonts, Icons };
 
 type Weight = '400' | '600' | '700';
 

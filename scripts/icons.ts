@@ -25,6 +25,12 @@ async function drawIcons(): Promise<void> {
   const page = await browser.newPage({ viewport: { width: SIZE, height: SIZE } });
   await page.setContent(`<body style="margin:0;background:${PALETTES.passbook.bar}">${mark(0.58)}`);
   await page.screenshot({ path: 'assets/icon.png' });
+  await page.setContent(`<body style="margin:0;background:${PALETTES.passbook.bar}">${mark(0.54)}`);
+  for (const size of [192, 512]) {
+    await page.setViewportSize({ width: size, height: size });
+    await page.screenshot({ path: `public/icons/${size}.png` });
+  }
+  await page.setViewportSize({ width: SIZE, height: SIZE });
   // Android masks an adaptive icon down to its middle.
   await page.setContent(`<body style="margin:0">${mark(0.42)}`);
   await page.screenshot({ path: 'assets/mark.png', omitBackground: true });

@@ -21,6 +21,23 @@ export async function serve(listener: RequestListener, port: number = 0): Promis
   };
 }
 
-/** `dev` makes a browser ask again, so that it never keeps an older build's page. */
+const HASHED = /[\da-f]{32}/;
+
+/** Any path of the app gets its page. A hashed file never changes; the rest are asked for again. */
+export function folderListener(folder: string): RequestListener {
+  return sirv(folder, {
+    dev: true,
+    single: true,
+    etag: true,
+    gzip: true,
+    brotli: true,
+    setHeaders: (response, path) =>
+      response.setHeader(
+        'Cache-Control',
+        HASHED.test(path) ? 'max-age=31536000, immutable' : 'no-cache',
+      ),
+  });
+}
+
 export const serveFolder = (folder: string, port?: number): Promise<Served> =>
-  serve(sirv(folder, { dev: true }), port);
+  serve(folderListener(folder), port);

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { ConsentBoxes } from '@/components/forms/ConsentBoxes';
 import { Group } from '@/components/forms/Group';
-import { Page } from '@/components/layouts/Pages';
+import { Page } from '@/components/layouts/Page';
 import { ThemedText } from '@/components/layouts/ThemedText';
 import { useConsent } from '@/hooks/useConsent';
 
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation();
   const consent = useConsent();
-  const section = (topic: 'device' | 'limits' | 'fonts'): ReactElement => (
+  const section = (topic: 'device' | 'install' | 'limits' | 'fonts'): ReactElement => (
     <Group legend={t(`about.${topic}`)}>
       <ThemedText>{t(`about.${topic}Text`)}</ThemedText>
     </Group>
@@ -18,6 +19,7 @@ export function AboutScreen(): ReactElement {
   return (
     <Page title={t('screen.About')}>
       {section('device')}
+      {Platform.OS === 'web' && section('install')}
       <Group legend={t('settings.usage')}>
         <ConsentBoxes {...consent} />
       </Group>

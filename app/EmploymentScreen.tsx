@@ -1,30 +1,32 @@
 import type { ReactElement } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateField } from '@/components/forms/DateField';
+import { FormPage } from '@/components/forms/FormPage';
 import { Group } from '@/components/forms/Group';
 import { NumberField } from '@/components/forms/NumberField';
-import { FormPage } from '@/components/layouts/Pages';
+import { PickerField } from '@/components/forms/PickerField';
 import { useEmploymentForm } from '@/hooks/useEmploymentForm';
 
 export function EmploymentScreen(): ReactElement {
   const { t } = useTranslation();
-  const { form, save, cancel } = useEmploymentForm();
+  const actions = useEmploymentForm();
   return (
-    <FormPage title={t('screen.Employment')} save={save} cancel={cancel}>
-      <FormProvider {...form}>
-        <Group legend={t('settings.work')}>
-          <DateField name="startDate" label={t('field.startDate')} testID="start-date" />
-          <NumberField
-            name="periodStartDay"
-            kind="whole"
-            label={t('field.periodStartDay')}
-            help={t('employment.periodHelp')}
-            onSubmit={save}
-          />
-        </Group>
-      </FormProvider>
+    <FormPage title={t('screen.Employment')} {...actions}>
+      <Group legend={t('settings.work')}>
+        <PickerField
+          name="startDate"
+          label={t('field.startDate')}
+          help={t('employment.startHelp')}
+          testID="start-date"
+        />
+        <NumberField
+          name="periodStartDay"
+          kind="whole"
+          label={t('field.periodStartDay')}
+          help={t('employment.periodHelp')}
+          onSubmit={actions.save}
+        />
+      </Group>
     </FormPage>
   );
 }

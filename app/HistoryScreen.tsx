@@ -5,11 +5,13 @@ import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Backdrop } from '@/components/layouts/Backdrop';
+import { TextButton } from '@/components/layouts/Buttons';
 import { StorageNotice } from '@/components/layouts/StorageNotice';
 import { Caption } from '@/components/layouts/ThemedText';
-import { EntryRow } from '@/components/lists/EntryRow';
+import { RecordRow } from '@/components/lists/RecordRow';
 import { Header } from '@/components/navigation/Header';
 import { GUTTER } from '@/constants/layout';
+import { useGoTo } from '@/hooks/useGoTo';
 import { useHistory } from '@/hooks/useHistory';
 import { useLayout } from '@/hooks/useLayout';
 import { usePalette } from '@/hooks/usePalette';
@@ -19,6 +21,7 @@ const CLEAR_OF_BUTTON = 96;
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const { rows, open, remove } = useHistory();
+  const goTo = useGoTo();
   const { listWidth } = useLayout();
   const { bottom, right } = useSafeAreaInsets();
   const { primary, onPrimary } = usePalette();
@@ -28,7 +31,7 @@ export function HistoryScreen(): ReactElement {
       <FlatList
         role="main"
         data={rows}
-        keyExtractor={({ entry }) => entry.id}
+        keyExtractor={({ record }) => record.id}
         windowSize={2}
         contentContainerStyle={[
           styles.list,
@@ -38,17 +41,18 @@ export function HistoryScreen(): ReactElement {
           <View style={styles.intro}>
             <StorageNotice />
             <Caption>{t('history.hint')}</Caption>
+            <TextButton label={t('absence.add')} onPress={() => goTo('Absence')} />
           </View>
         }
         renderItem={({ item }) => (
-          <EntryRow {...item} width={listWidth} onEdit={open} onDelete={remove} />
+          <RecordRow {...item} width={listWidth} onEdit={open} onDelete={remove} />
         )}
       />
       <FAB
         icon="plus"
         color={onPrimary}
         accessibilityLabel={t('history.add')}
-        onPress={() => open()}
+        onPress={() => goTo('Entry')}
         style={[
           styles.add,
           { bottom: bottom + GUTTER, right: right + GUTTER, backgroundColor: primary },
@@ -60,6 +64,6 @@ export function HistoryScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { alignSelf: 'center', paddingTop: GUTTER, gap: 8 },
-  intro: { gap: GUTTER, paddingBottom: 4 },
+  intro: { gap: 12, paddingBottom: 4 },
   add: { position: 'absolute' },
 });

@@ -1,24 +1,30 @@
-import { DrawerActions, useNavigation } from '@react-navigation/native';
+import { DrawerActions, useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 
-import { DeskClock } from '@/components/desk/DeskClock';
 import { Dashboard } from '@/components/home/Dashboard';
-import { Celebration } from '@/components/modals/Celebration';
 import { useCelebration } from '@/hooks/useCelebration';
-import { useDeskClockOpen } from '@/stores/deskMode';
+import { useStack } from '@/hooks/useGoTo';
+import { useCalledFor } from '@/stores/deskMode';
+
+import { later } from './later';
+
+const Celebration = later.part('Celebration');
 
 export function HomeScreen(): ReactElement {
-  const navigation = useNavigation();
-  const deskClockOpen = useDeskClockOpen();
-  const { milestones, close } = useCelebration();
+  const navigation = useStack();
+  const focused = useIsFocused();
+  const deskDue = useCalledFor((screen) => screen === 'Desk');
+  const { shown, close } = useCelebration(focused && !deskDue);
   useEffect(() => {
+    if (!focused || !deskDue || shown.length > 0) return;
     // The phone may have been turned with the drawer open.
-    if (deskClockOpen) navigation.dispatch(DrawerActions.closeDrawer());
-  }, [deskClockOpen, navigation]);
+    navigation.dispatch(DrawerActions.closeDrawer());
+    navigation.navigate('Desk');
+  }, [focused, deskDue, shown, navigation]);
   return (
     <>
-      {deskClockOpen ? <DeskClock /> : <Dashboard />}
-      {milestones.length > 0 && <Celebration milestones={milestones} onClose={close} />}
+      {!deskDue && <Dashboard />}
+      {shown.length > 0 && <Celebration milestones={shown} onClose={close} />}
     </>
   );
 }

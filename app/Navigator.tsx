@@ -1,116 +1,73 @@
-import {
-  createDrawerNavigator,
-  type DrawerNavigationOptions,
-  useDrawerStatus,
-} from '@react-navigation/drawer';
-import {
-  DefaultTheme,
-  NavigationContainer,
-  useIsFocused,
-  useNavigationState,
-} from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Inert } from '@/components/layouts/Inert';
-import { DrawerMenu } from '@/components/navigation/DrawerMenu';
-import { useLayout } from '@/hooks/useLayout';
+import { ignoreRepeat } from '@/components/layouts/RepeatGuard';
+import { ScreenFrame, SHOWS_THROUGH } from '@/components/navigation/ScreenFrame';
 import { usePalette } from '@/hooks/usePalette';
-import type { RouteName, Routes } from '@/models/routes';
-import { analytics } from '@/services/analytics';
-import { setOnHome, useDeskClockOpen, watchRotation } from '@/stores/deskMode';
+import type { Routes } from '@/models/routes';
+import { useSaved } from '@/stores/saved';
 
-import { AboutScreen } from './AboutScreen';
-import { AdvancedScreen } from './AdvancedScreen';
-import { EmploymentScreen } from './EmploymentScreen';
-import { EntryScreen } from './EntryScreen';
-import { HistoryScreen } from './HistoryScreen';
-import { HomeScreen } from './HomeScreen';
-import { SettingsScreen } from './SettingsScreen';
+import { later } from './later';
+import { LINKS } from './links';
+import { MainDrawer } from './MainDrawer';
 
-const Drawer = createDrawerNavigator<Routes>();
+const Stack = createNativeStackNavigator<Routes>();
 
-const NO_DRAWER: DrawerNavigationOptions = {
-  drawerType: 'front',
-  swipeEnabled: false,
-  drawerStyle: { display: 'none' },
-};
+const Onboarding = later.part('OnboardingScreen');
+const Entry = later.part('EntryScreen');
 
-/**
- * Only the screen in front is mounted: nothing ticks unseen, and a form always opens fresh.
- * The history also waits behind its form, to keep its place in a long list.
- */
-function WhileInFront({
-  name,
-  children,
-}: {
-  name: RouteName;
-  children: ReactNode;
-}): ReactElement | null {
-  const focused = useIsFocused();
-  const waiting = useNavigationState(({ routes, index }) => {
-    const params = routes[index]?.params as Routes['Entry'] | undefined;
-    return name === 'History' && params?.from === name;
-  });
-  const { wide } = useLayout();
-  const covered = useDrawerStatus() === 'open' && !wide;
-  useEffect(() => {
-    if (!focused) return;
-    setOnHome(name === 'Home');
-    analytics.track('screen_viewed', { screen: name });
-  }, [focused, name]);
-  if (!focused && !waiting) return null;
-  return (
-    <Inert when={covered || !focused} style={styles.fill}>
-      {children}
-    </Inert>
-  );
-}
+const WITH_A_JOB = (
+  <>
+    <Stack.Screen name="Main" component={MainDrawer} />
+    <Stack.Screen
+      name="Desk"
+      component={later.part('DeskScreen')}
+      // A swipe across it changes the face, so only one from the edge goes back.
+      options={{ animation: 'fade', autoHideHomeIndicator: true, fullScreenGestureEnabled: false }}
+    />
+    <Stack.Screen name="Entry" component={Entry} />
+    <Stack.Screen name="Pay" component={Entry} />
+    <Stack.Screen name="Absence" component={later.part('AbsenceScreen')} />
+    <Stack.Screen name="OrdinaryWage" component={later.part('OrdinaryWageScreen')} />
+    <Stack.Screen name="Employment" component={later.part('EmploymentScreen')} />
+    <Stack.Screen name="Workweek" component={later.part('WorkweekScreen')} />
+    <Stack.Screen name="Advanced" component={later.part('AdvancedScreen')} />
+    <Stack.Screen name="NewJob" component={Onboarding} />
+  </>
+);
 
 export function Navigator(): ReactElement {
   const { t } = useTranslation();
   const { bar, ground } = usePalette();
-  const { wide, drawerWidth } = useLayout();
-  const deskClockOpen = useDeskClockOpen();
-  useEffect(() => watchRotation(), []);
-
+  const hasJob = useSaved(({ status }) => status === 'ready');
   return (
     <NavigationContainer
+      linking={LINKS}
       theme={{
         ...DefaultTheme,
         colors: { ...DefaultTheme.colors, background: ground[0], border: bar },
       }}
       documentTitle={{ formatter: () => t('appName') }}
+      onStateChange={ignoreRepeat}
+      // The first number is on screen. A failure shows when a screen asks for its code itself.
+      onReady={() => later.load().catch(() => {})}
     >
-      <Drawer.Navigator
-        drawerContent={(props) => <DrawerMenu {...props} />}
-        screenLayout={({ route, children }) => (
-          <WhileInFront name={route.name}>{children}</WhileInFront>
-        )}
-        screenOptions={{
-          headerShown: false,
-          drawerType: wide ? 'permanent' : 'front',
-          drawerStyle: { width: drawerWidth, backgroundColor: bar },
-          overlayAccessibilityLabel: t('action.closeMenu'),
-        }}
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route: { name }, children }) =>
+          name === 'Main' ? (
+            children
+          ) : (
+            <ScreenFrame name={name} waits={SHOWS_THROUGH}>
+              {children}
+            </ScreenFrame>
+          )
+        }
       >
-        <Drawer.Screen
-          name="Home"
-          component={HomeScreen}
-          options={deskClockOpen ? NO_DRAWER : {}}
-        />
-        <Drawer.Screen name="History" component={HistoryScreen} />
-        <Drawer.Screen name="Settings" component={SettingsScreen} />
-        <Drawer.Screen name="About" component={AboutScreen} />
-        <Drawer.Group screenOptions={NO_DRAWER}>
-          <Drawer.Screen name="Entry" component={EntryScreen} />
-          <Drawer.Screen name="Employment" component={EmploymentScreen} />
-          <Drawer.Screen name="Advanced" component={AdvancedScreen} />
-        </Drawer.Group>
-      </Drawer.Navigator>
+        {hasJob ? WITH_A_JOB : <Stack.Screen name="Welcome" component={Onboarding} />}
+      </Stack.Navigator>
     </NavigationContainer>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,69 +1,92 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { Controller, FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Progress } from '@/components/counters/Progress';
 import { ConsentBoxes } from '@/components/forms/ConsentBoxes';
-import { DateField } from '@/components/forms/DateField';
 import { PayAmountFields, PayTypeField } from '@/components/forms/PayFields';
-import { ButtonRow, TextButton } from '@/components/layouts/Buttons';
-import { Card } from '@/components/layouts/Card';
-import { Scroller } from '@/components/layouts/Scroller';
-import { Caption, ThemedText } from '@/components/layouts/ThemedText';
-import { WelcomeBanner } from '@/components/layouts/WelcomeBanner';
-import { GUTTER } from '@/constants/layout';
-import { useBackKey } from '@/hooks/useBackKey';
+import { PayWarnings } from '@/components/forms/PayWarnings';
+import { PickerField } from '@/components/forms/PickerField';
+import { ButtonRow, TextButton, TextLink } from '@/components/layouts/Buttons';
+import { Caption } from '@/components/layouts/ThemedText';
+import { WelcomePage } from '@/components/layouts/WelcomePage';
+import { useAnnouncement } from '@/hooks/useAccessibility';
+import { useKeys } from '@/hooks/useKeys';
 import { STEPS, useOnboarding } from '@/hooks/useOnboarding';
+import { useUnloadWarning } from '@/hooks/useUnloadWarning';
+import type { Routes } from '@/models/routes';
+import { restoreBackup } from '@/stores/backups';
 
-export function OnboardingScreen(): ReactElement {
+export function OnboardingScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<Routes, 'Welcome' | 'NewJob'>): ReactElement {
   const { t } = useTranslation();
-  const { form, step, minimumWageDay, next, back } = useOnboarding();
-  useBackKey(back);
-  const number = STEPS.indexOf(step) + 1;
-  const position = t('onboarding.step', { step: number, steps: STEPS.length });
+  const steps = STEPS[route.name];
+  const index = route.params?.step ?? 0;
+  const step = steps[index]!;
+  const { form, wageDay, next } = useOnboarding(route.name, index);
+  const isFirstScreen = route.name === 'Welcome' && index === 0;
+  const title = t(`onboarding.${step}`);
+  const position = t('onboarding.step', { step: index + 1, steps: steps.length });
+  useAnnouncement(`${position}. ${title}`);
+  useKeys(isFirstScreen ? {} : { Escape: navigation.goBack });
+  useUnloadWarning(index > 1);
 
-  const buttons = (
-    <ButtonRow>
-      {back && <TextButton label={t('action.back')} onPress={back} />}
-      <TextButton
-        filled
-        testID="next"
-        label={t(step === 'consent' ? 'action.start' : 'action.next')}
-        onPress={next}
-      />
-    </ButtonRow>
+  const footer = (
+    <>
+      {step === 'amount' && <PayWarnings day={wageDay} />}
+      <ButtonRow>
+        {!isFirstScreen && (
+          <TextButton
+            label={t(index > 0 ? 'action.back' : 'action.cancel')}
+            onPress={navigation.goBack}
+          />
+        )}
+        <TextButton
+          filled
+          testID="next"
+          label={t(index + 1 < steps.length ? 'action.next' : 'action.start')}
+          onPress={next}
+        />
+      </ButtonRow>
+    </>
   );
   return (
-    <Scroller banner={<WelcomeBanner />} footer={buttons} maxWidth={480} step={step}>
-      <Card testID="onboarding" style={{ gap: GUTTER }}>
-        <Progress label={position} percent={(number / STEPS.length) * 100} />
-        <ThemedText role="heading" aria-level={2} aria-live="polite" variant="titleLarge">
-          {t(`onboarding.${step}`)}
-        </ThemedText>
-        <FormProvider {...form}>
-          {step === 'payType' && <PayTypeField />}
-          {step === 'startDate' && (
-            <DateField
-              name="startDate"
-              label={t('field.startDate')}
-              help={t('onboarding.startDateHelp')}
-              testID="start-date"
-            />
-          )}
-          {step === 'amount' && (
-            <>
-              <PayAmountFields day={minimumWageDay} onSubmit={next} />
-              <Caption>{t('onboarding.amountHelp')}</Caption>
-            </>
-          )}
-          {step === 'consent' && (
-            <Controller
-              name="consent"
-              render={({ field }) => <ConsentBoxes value={field.value} onChange={field.onChange} />}
-            />
-          )}
-        </FormProvider>
-      </Card>
-    </Scroller>
+    <FormProvider {...form}>
+      <WelcomePage
+        testID="onboarding"
+        title={title}
+        brief={!isFirstScreen}
+        progress={<Progress label={position} percent={((index + 1) / steps.length) * 100} />}
+        footer={footer}
+      >
+        {step === 'payType' && <PayTypeField />}
+        {isFirstScreen && (
+          <TextLink label={t('backup.restore')} testID="backup-restore" onPress={restoreBackup} />
+        )}
+        {step === 'startDate' && (
+          <PickerField
+            name="startDate"
+            label={t('field.startDate')}
+            help={t('onboarding.startDateHelp')}
+            testID="start-date"
+          />
+        )}
+        {step === 'amount' && (
+          <>
+            <PayAmountFields autoFocus day={wageDay} onSubmit={next} />
+            <Caption>{t('onboarding.amountHelp')}</Caption>
+          </>
+        )}
+        {step === 'consent' && (
+          <Controller
+            name="consent"
+            render={({ field }) => <ConsentBoxes value={field.value} onChange={field.onChange} />}
+          />
+        )}
+      </WelcomePage>
+    </FormProvider>
   );
 }

@@ -1,38 +1,40 @@
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ComponentProps, type ReactElement, useEffect, useMemo } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { Platform, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { Glyph } from '@/components/layouts/Glyph';
-import { Prompts } from '@/components/modals/Prompts';
+import { Glyph, type GlyphName } from '@/components/layouts/Glyph';
+import { RepeatGuard } from '@/components/layouts/RepeatGuard';
+import { QuestionDialog } from '@/components/modals/QuestionDialog';
 import { FONT_FILES } from '@/constants/fonts';
 import { paperTheme } from '@/constants/paperTheme';
 import { paletteFor } from '@/constants/themes';
-import { chooseAnimationDriver } from '@/services/animationDriver';
+import { setSystemColors } from '@/services/systemColors';
 import { startApp } from '@/stores/lifecycle';
+import { usePrompts } from '@/stores/prompts';
 import { useSaved } from '@/stores/saved';
 
+import { ErrorScreen } from './ErrorScreen';
+import { later } from './later';
 import { Navigator } from './Navigator';
-import { OnboardingScreen } from './OnboardingScreen';
 import { UpdateScreen } from './UpdateScreen';
 
 void SplashScreen.preventAutoHideAsync();
-chooseAnimationDriver();
 
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
-  icon: ({ name, color, size }) => <Glyph name={name} color={color} size={size} />,
+  icon: ({ name, color, size }) => <Glyph name={name as GlyphName} color={color} size={size} />,
 };
 
-const SCREENS = {
-  ready: Navigator,
-  empty: OnboardingScreen,
-  unreadable: OnboardingScreen,
-  newer: UpdateScreen,
-};
+const Toast = later.part('Toast');
+
+function ToastWhenWanted(): ReactElement | false {
+  return usePrompts(({ toast }) => toast !== null) && <Toast />;
+}
 
 export function Root(): ReactElement {
   useEffect(() => startApp(), []);
@@ -45,20 +47,27 @@ export function Root(): ReactElement {
 
   // A browser swaps a font in when it arrives; a phone must have it before the first text.
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const fontsSettled = fontsLoaded || fontError !== null || Platform.OS === 'web';
-  const Screen = fontsSettled && status !== 'loading' ? SCREENS[status] : null;
+  const canDraw =
+    status !== 'loading' && (fontsLoaded || fontError !== null || Platform.OS === 'web');
 
-  useEffect(() => void setBackgroundColorAsync(palette.ground[0]), [palette]);
+  useEffect(() => setSystemColors(palette), [palette]);
   useEffect(() => {
-    if (Screen) SplashScreen.hide();
-  }, [Screen]);
+    if (canDraw) SplashScreen.hide();
+  }, [canDraw]);
 
   return (
     <SafeAreaProvider>
       <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
         <StatusBar style="light" />
-        {Screen && <Screen />}
-        <Prompts />
+        {/* Android shows the bar again after the desk clock only if this says so. */}
+        <NavigationBar hidden={false} />
+        <RepeatGuard>
+          <ErrorBoundary FallbackComponent={ErrorScreen} resetKeys={[status]}>
+            {canDraw && (status === 'newer' ? <UpdateScreen /> : <Navigator />)}
+            <ToastWhenWanted />
+          </ErrorBoundary>
+          <QuestionDialog />
+        </RepeatGuard>
       </PaperProvider>
     </SafeAreaProvider>
   );

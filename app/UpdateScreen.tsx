@@ -1,21 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/layouts/Card';
-import { Scroller } from '@/components/layouts/Scroller';
+import { NewBuildNotice } from '@/components/layouts/NewBuildNotice';
 import { ThemedText } from '@/components/layouts/ThemedText';
-import { WelcomeBanner } from '@/components/layouts/WelcomeBanner';
+import { WelcomePage } from '@/components/layouts/WelcomePage';
 
 export function UpdateScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Scroller banner={<WelcomeBanner />}>
-      <Card>
-        <ThemedText role="heading" aria-level={2} variant="titleLarge">
-          {t('storage.newerTitle')}
-        </ThemedText>
-        <ThemedText>{t('storage.newerBody')}</ThemedText>
-      </Card>
-    </Scroller>
+    <WelcomePage title={t('storage.newerTitle')}>
+      <ThemedText>{t('storage.newerBody')}</ThemedText>
+      <NewBuildNotice />
+    </WelcomePage>
   );
 }

@@ -1,6 +1,7 @@
 import type { ThemeChoice } from '@/models/stored';
 
-export type ThemeName = Exclude<ThemeChoice, 'auto'>;
+type ChosenTheme = Exclude<ThemeChoice, 'auto'>;
+export type ThemeName = ChosenTheme | 'night';
 
 export interface Palette {
   name: ThemeName;
@@ -30,7 +31,7 @@ export interface Palette {
   error: string;
 }
 
-export const PALETTES: Readonly<Record<ThemeName, Palette>> = {
+export const PALETTES: Readonly<Record<ChosenTheme, Palette>> = {
   passbook: {
     name: 'passbook',
     dark: false,
@@ -106,6 +107,29 @@ export const PALETTES: Readonly<Record<ThemeName, Palette>> = {
     onWarning: '#FFE3B3',
     error: '#FFB4AB',
   },
+};
+
+const BLACK = '#000000';
+const EMBER = '#BC2014';
+const ASH = '#380A06';
+
+/** The dimmed desk clock, in every theme: the lowest red that still reads on true black. */
+export const NIGHT: Palette = {
+  ...PALETTES.deskclock,
+  name: 'night',
+  card: BLACK,
+  bar: BLACK,
+  rule: ASH,
+  outline: ASH,
+  text: EMBER,
+  quiet: EMBER,
+  primary: EMBER,
+  onPrimary: BLACK,
+  soft: '#140302',
+  onSoft: EMBER,
+  payDigits: EMBER,
+  severanceDigits: EMBER,
+  progress: EMBER,
 };
 
 export const FLIP_CARD = { top: '#1A1B1E', bottom: '#111214', hinge: '#000000' } as const;

@@ -28,3 +28,10 @@ export function useMotion(): boolean {
 export function useScreenReader(): boolean {
   return useSetting('screenReaderChanged', readScreenReader) === true;
 }
+
+/** Has a phone's screen reader say a text when it appears. A browser follows the text's role. */
+export function useAnnouncement(text: string | undefined): void {
+  useEffect(() => {
+    if (text) AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+}

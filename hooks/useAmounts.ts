@@ -1,13 +1,16 @@
-import { formatRoundWon, formatWon, MASK, type WonFormat } from '@/format/amounts';
-import { savePreferences } from '@/stores/edits';
+import { formatWon, MASK, type WonFormat } from '@/format/amounts';
+import { savePreferences } from '@/stores/preferences';
 import { useReady } from '@/stores/saved';
 
 interface Amounts {
   hidden: boolean;
   won: WonFormat;
-  roundWon: WonFormat;
+  /** The amount to size digits for. A hidden one must not show in their size. */
+  sizedFor(amount: number): number;
   toggleHidden(): void;
 }
+
+const USUAL_AMOUNT = 100_000;
 
 const masked = (): string => MASK;
 
@@ -17,7 +20,7 @@ export function useAmounts(): Amounts {
   return {
     hidden,
     won: hidden ? masked : formatWon,
-    roundWon: hidden ? masked : formatRoundWon,
+    sizedFor: (amount) => (hidden ? USUAL_AMOUNT : amount),
     toggleHidden: () => void savePreferences({ hideAmounts: !hidden }),
   };
 }

@@ -2,21 +2,31 @@ import { useEffect, useState } from 'react';
 
 import type { Milestone } from '@/models/stored';
 import { useInFront } from '@/stores/clock';
-import { markCelebrated } from '@/stores/edits';
+import { markCelebrated } from '@/stores/preferences';
 import { useReady } from '@/stores/saved';
 
-/** The milestones to show now. They count as celebrated once shown, so a kill repeats nothing. */
-export function useCelebration(): { milestones: Milestone[]; close(): void } {
-  const recorded = useReady(({ data }) => data.milestones);
-  const inFront = useInFront();
-  const [milestones, setMilestones] = useState<Milestone[]>([]);
+export function useWaitingMilestones(): Milestone[] {
+  return useReady(({ data }) => data.milestones).filter(({ celebrated }) => !celebrated);
+}
 
-  const waiting = recorded.filter(({ celebrated }) => !celebrated);
-  if (inFront && milestones.length === 0 && waiting.length > 0) setMilestones(waiting);
+/** The milestones on screen. They count as celebrated once shown, so a kill repeats nothing. */
+export function useCelebration(opensByItself: boolean): {
+  shown: Milestone[];
+  open(): void;
+  close(): void;
+} {
+  const waiting = useWaitingMilestones();
+  const inFront = useInFront();
+  const [shown, setShown] = useState<Milestone[]>([]);
+
+  function open(): void {
+    if (shown.length === 0 && waiting.length > 0) setShown(waiting);
+  }
+  if (opensByItself && inFront) open();
 
   useEffect(() => {
-    if (milestones.length > 0) void markCelebrated(milestones.map(({ id }) => id));
-  }, [milestones]);
+    if (shown.length > 0) void markCelebrated(shown);
+  }, [shown]);
 
-  return { milestones, close: () => setMilestones([]) };
+  return { shown, open, close: () => setShown([]) };
 }

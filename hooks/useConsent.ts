@@ -1,6 +1,6 @@
 import { NOTICE_VERSION } from '@/constants/analytics';
 import type { ConsentBoxes } from '@/models/stored';
-import { saveConsent } from '@/stores/edits';
+import { saveConsent } from '@/stores/preferences';
 import { useReady } from '@/stores/saved';
 
 const UNTICKED: ConsentBoxes = { collection: false, overseasTransfer: false };

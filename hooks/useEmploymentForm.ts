@@ -1,61 +1,54 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
 import * as fields from '@/format/fields';
+import { changedFields } from '@/models/changes';
+import type { Profile } from '@/models/stored';
 import { withStartDate } from '@/payroll/history';
 import { saveEmployment } from '@/stores/edits';
-import type { Question } from '@/stores/prompts';
+import { confirm } from '@/stores/prompts';
 import { useReady } from '@/stores/saved';
 
 import { useToday } from './useFigures';
 import { type FormActions, useFormActions } from './useFormActions';
+import { useSchemaForm } from './useSchemaForm';
 
-type Form = UseFormReturn<
-  { startDate: string; periodStartDay: string },
-  unknown,
-  { startDate: string; periodStartDay: number }
->;
+type Employment = Pick<Profile, 'startDate' | 'periodStartDay'>;
 
-export function useEmploymentForm(): FormActions & { form: Form } {
+export function useEmploymentForm(): FormActions<Record<keyof Employment, string>, Employment> {
   const { t } = useTranslation();
   const data = useReady((ready) => ready.data);
-  const schema = v.object({
-    startDate: fields.startDate(useToday()),
-    periodStartDay: fields.periodStartDay,
-  });
-  const form: Form = useForm({
-    resolver: valibotResolver(schema),
-    defaultValues: {
-      startDate: data.profile.startDate,
-      periodStartDay: String(data.profile.periodStartDay),
-    },
-  });
+  const [opened] = useState<Employment>(data.profile);
+  const form = useSchemaForm(
+    v.object({ startDate: fields.startDate(useToday()), periodStartDay: fields.periodStartDay }),
+    { startDate: opened.startDate, periodStartDay: String(opened.periodStartDay) },
+  );
 
-  function askAboutLosses({ startDate }: { startDate: string }): Question | null {
-    const { salaryEntries, advancedSettings: after } = withStartDate(data, startDate);
+  async function mayMoveTo(startDate: string): Promise<boolean> {
+    const { salaryEntries, absences, advancedSettings: after } = withStartDate(data, startDate);
     const before = data.advancedSettings;
     const entries = data.salaryEntries.length - salaryEntries.length;
+    const dropped = data.absences.length - absences.length;
     const losses = [
       entries > 0 && t('employment.dropsEntries', { entries }),
+      dropped > 0 && t('employment.dropsAbsences', { absences: dropped }),
+      absences[0] && !data.absences.includes(absences[0]) && t('employment.shortensAbsence'),
       before.interimSettlementDate !== after.interimSettlementDate &&
         t('employment.dropsSettlement'),
       before.dcBalanceDate !== after.dcBalanceDate && t('employment.dropsBalance'),
+      before.dcJoinDate !== after.dcJoinDate && t('employment.dropsJoinDate'),
     ].filter(Boolean);
-    if (losses.length === 0) return null;
-    return {
+    if (losses.length === 0) return true;
+    return confirm({
       title: t('employment.moveTitle'),
       body: losses.join('\n'),
       confirmLabel: t('employment.move'),
-    };
+    });
   }
 
-  const actions = useFormActions(
-    form,
-    'Settings',
-    ({ startDate, periodStartDay }) => saveEmployment(startDate, periodStartDay),
-    askAboutLosses,
-  );
-  return { ...actions, form };
+  return useFormActions(form, async (values, finish) => {
+    const changes = changedFields(opened, values);
+    if (!changes.startDate || (await mayMoveTo(changes.startDate))) finish(saveEmployment(changes));
+  });
 }

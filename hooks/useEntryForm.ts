@@ -1,26 +1,30 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
+import { useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
 import { MAX_ENTRIES } from '@/constants/limits';
 import { formatDay } from '@/format/dates';
 import * as fields from '@/format/fields';
-import { payFields, payText, type PayText } from '@/format/pay';
-import type { Routes } from '@/models/routes';
+import { isZeroPay, payFields, payText, type PayText } from '@/format/payText';
+import type { PayDraft } from '@/models/routes';
 import type { Pay, SalaryEntry } from '@/models/stored';
-import { withEntry } from '@/payroll/history';
-import { buildPlan, spanOn } from '@/payroll/plan';
-import { type Preview, previewChange } from '@/payroll/preview';
-import { countsAsService, payTypeOf } from '@/payroll/wage';
+import { addsNothing, isLikelyCorrection, isPayCut, previewEntry } from '@/payroll/entryChange';
+import { minimumWageDay } from '@/payroll/minimumWage';
+import { spanOn } from '@/payroll/plan';
+import type { Preview } from '@/payroll/preview';
+import { monthlyAmount } from '@/payroll/wage';
+import { newStamp } from '@/services/stamp';
+import { askAboutSalary } from '@/stores/askAboutSalary';
 import { currentInstant } from '@/stores/clock';
-import { newEntry, saveEntry } from '@/stores/edits';
-import type { Question } from '@/stores/prompts';
-import { useReady } from '@/stores/saved';
+import { saveEntry } from '@/stores/edits';
+import { confirm } from '@/stores/prompts';
 import { dateOf, type Day, dayOf } from '@/units/days';
+import { cut } from '@/units/rounding';
 
-import { useToday } from './useFigures';
+import { usePlan, useToday } from './useFigures';
 import { type FormActions, useFormActions } from './useFormActions';
+import { useSchemaForm } from './useSchemaForm';
 
 export interface EntryText {
   /** A correction keeps its entry's date. */
@@ -30,33 +34,41 @@ export interface EntryText {
 }
 type Values = Omit<EntryText, 'pay'> & { pay: Pay };
 
-export type EntryPreview = Preview & { note: 'underHours' | 'unchanged' | 'unchangedDc' | null };
+export interface EntryTarget {
+  id?: string;
+  draft?: PayDraft;
+  /** The user chooses between a correction and a change from a date. */
+  asksScope?: boolean;
+}
 
-interface EntryForm extends FormActions {
-  form: UseFormReturn<EntryText, unknown, Values>;
+interface EntryForm extends FormActions<EntryText, Values> {
   scope: EntryText['scope'];
   /** The date of the entry that the form opened on. */
   shownDay: Day;
-  minimumWageDay: Day;
-  /** Null while the text is not a valid entry. */
-  previewOf(text: EntryText): EntryPreview | null;
+  wageDay: Day;
+  previewOf(text: EntryText): Preview | null;
+  absenceInstead(text: EntryText): (() => void) | null;
 }
 
-export function useEntryForm({ from, entryId }: Routes['Entry']): EntryForm {
+export function useEntryForm({ id, draft, asksScope }: EntryTarget): EntryForm {
   const { t } = useTranslation();
   const today = useToday();
-  const data = useReady((ready) => ready.data);
-  const plan = useReady((ready) => ready.plan);
-  const entries = data.salaryEntries;
-  const edited = entries.find(({ id }) => id === entryId);
-  const shown = edited ?? spanOn(plan, today).entry;
+  const plan = usePlan();
+  const { entries } = plan;
+  // Fixed on opening: midnight or another window must not turn the form on to another entry.
+  const [shown] = useState(
+    () => entries.find((entry) => entry.id === id) ?? spanOn(plan, today).entry,
+  );
+  const [stamp] = useState(newStamp);
+  const editing = shown.id === id;
   const shownDay = dayOf(shown.effectiveDate);
+  const acceptedSalary = useRef(shown.monthlyAmount);
 
+  const entryDated = (date: string): SalaryEntry | undefined =>
+    entries.find((entry) => entry.effectiveDate === date);
   const hasRoom = (date: string): boolean =>
-    edited !== undefined ||
-    entries.length < MAX_ENTRIES ||
-    entries.some((entry) => entry.effectiveDate === date);
-  const dateField = fields.effectiveDate(data.profile.startDate, today);
+    editing || entries.length < MAX_ENTRIES || entryDated(date) !== undefined;
+  const dateField = fields.effectiveDate(dateOf(plan.startDay), today);
   const schema: v.GenericSchema<EntryText, Values> = v.variant('scope', [
     v.object({ scope: v.literal('correction'), effectiveDate: v.string(), pay: payFields }),
     v.object({
@@ -66,58 +78,75 @@ export function useEntryForm({ from, entryId }: Routes['Entry']): EntryForm {
     }),
   ]);
 
-  const corrects = edited ? edited === entries[0] : from === 'Settings' && shownDay >= today;
-  const form = useForm<EntryText, unknown, Values>({
-    resolver: valibotResolver(schema),
-    defaultValues: {
-      scope: corrects ? 'correction' : 'fromDate',
-      effectiveDate: edited?.effectiveDate ?? dateOf(Math.max(today, plan.startDay)),
-      pay: payText(payTypeOf(shown), shown),
-    },
+  const corrects = editing
+    ? shownDay === plan.startDay
+    : asksScope && !draft?.effectiveDate && isLikelyCorrection(entries, today);
+  const form = useSchemaForm<EntryText, Values>(schema, {
+    scope: corrects ? 'correction' : 'fromDate',
+    effectiveDate: editing
+      ? shown.effectiveDate
+      : (draft?.effectiveDate ?? dateOf(Math.max(today, plan.startDay))),
+    pay: payText(draft?.pay ?? shown),
   });
 
-  function entryFrom({ scope, effectiveDate, pay }: Values): SalaryEntry {
-    if (scope === 'correction') return { ...shown, ...pay };
-    return edited ? { ...edited, ...pay, effectiveDate } : newEntry(pay, effectiveDate);
+  function changeOf({
+    scope,
+    effectiveDate,
+    pay,
+  }: Values): [edited: SalaryEntry, opened: SalaryEntry | null] {
+    if (scope === 'fromDate' && !editing) return [{ ...pay, ...stamp, effectiveDate }, null];
+    const date = scope === 'correction' ? shown.effectiveDate : effectiveDate;
+    return [{ ...pay, id: shown.id, createdAt: shown.createdAt, effectiveDate: date }, shown];
   }
 
-  function previewOf(text: EntryText): EntryPreview | null {
-    const values = fields.read(schema, text);
-    if (!values) return null;
-    const entry = entryFrom(values);
-    const changed = buildPlan({ ...data, salaryEntries: withEntry(entries, entry) });
-    const effective = Math.max(dayOf(entry.effectiveDate), edited ? shownDay : -Infinity);
-    const preview = previewChange(plan, changed, effective, currentInstant());
-    if (!countsAsService(entry)) return { ...preview, note: 'underHours' };
-    const lags =
-      effective >= today && preview.today.after > 0 && preview.reflected.difference !== 0;
-    const why = plan.advanced.pensionType === 'DC' ? 'unchangedDc' : 'unchanged';
-    return { ...preview, note: lags ? why : null };
-  }
-
-  function askToReplace(values: Values): Question | null {
-    const { id, effectiveDate } = entryFrom(values);
-    const taken = entries.some((other) => other.effectiveDate === effectiveDate && other.id !== id);
-    if (!taken) return null;
-    return {
+  async function mayTakeItsDate(entry: SalaryEntry): Promise<boolean> {
+    const other = entryDated(entry.effectiveDate);
+    if (!other || other.id === entry.id) return true;
+    const date = formatDay(dayOf(entry.effectiveDate));
+    return confirm({
       title: t('history.replaceTitle'),
-      body: t('history.replaceBody', { date: formatDay(dayOf(effectiveDate)) }),
+      body: t(other === entries[0] ? 'history.replaceFirstBody' : 'history.replaceBody', { date }),
       confirmLabel: t('history.replace'),
-    };
+    });
   }
 
-  const actions = useFormActions(
-    form,
-    from,
-    (values) => saveEntry(entryFrom(values)),
-    askToReplace,
-  );
+  const actions = useFormActions(form, async (_, finish) => {
+    const pay = await askAboutSalary(form.getValues('pay'), [
+      shown.monthlyAmount,
+      acceptedSalary.current,
+    ]);
+    if (!pay) return;
+    form.setValue('pay', pay);
+    const values = fields.read(schema, form.getValues());
+    if (!values) return void form.trigger();
+    acceptedSalary.current = values.pay.monthlyAmount;
+    const [edited, opened] = changeOf(values);
+    if (!opened && addsNothing(entries, edited)) finish(null);
+    else if (await mayTakeItsDate(edited)) finish(saveEntry(edited, opened));
+  });
+
+  function absenceInstead(text: EntryText): (() => void) | null {
+    const values = fields.read(schema, text);
+    const cuts = values && isPayCut(entries, ...changeOf(values));
+    if (!cuts && !isZeroPay(text.pay)) return null;
+    const firstDate = fields.read(dateField, text.effectiveDate) ?? undefined;
+    const monthlyPay = values ? cut(monthlyAmount(values.pay)) : 0;
+    const kind = monthlyPay > 0 ? 'reducedHours' : 'parental';
+    return () => actions.handOver('Absence', { draft: { kind, firstDate, monthlyPay } });
+  }
 
   // Typing an amount draws only its field and the preview again, so the pay is not watched here.
   const [scope, dateText] = useWatch({ control: form.control, name: ['scope', 'effectiveDate'] });
   const chosen = scope === 'fromDate' ? fields.read(dateField, dateText) : null;
-  const startsOn = chosen ? dayOf(chosen) : shownDay;
-  // Old pay is held against the minimum wage of its own time, and pay still in force against today's.
-  const minimumWageDay = spanOn(plan, startsOn).to > today ? Math.max(startsOn, today) : startsOn;
-  return { ...actions, form, scope, shownDay, minimumWageDay, previewOf };
+  return {
+    ...actions,
+    scope,
+    shownDay,
+    wageDay: minimumWageDay(entries, chosen ? dayOf(chosen) : shownDay, today),
+    absenceInstead,
+    previewOf(text) {
+      const values = fields.read(schema, text);
+      return values && previewEntry(plan, ...changeOf(values), currentInstant());
+    },
+  };
 }

@@ -1,55 +1,60 @@
 import { useRef } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { confirm, type Question, toast } from '@/stores/prompts';
+import { toast } from '@/stores/prompts';
 
-import { useGoTo } from './useGoTo';
+import { useStack } from './useGoTo';
+import type { Form } from './useSchemaForm';
 
-export interface FormActions {
-  save(): void;
-  cancel(): void;
+/** Closes the form without a question, and opens another in its place. */
+type HandOver = ReturnType<typeof useStack>['replace'];
+
+export interface FormActions<Text extends FieldValues, Value> {
+  form: Form<Text, Value>;
+  save(): Promise<void>;
+  /** Once it is, the form closes without a question. */
+  isFinished(): boolean;
+  handOver: HandOver;
 }
 
-/**
- * Save and Cancel for a form. `submit` resolves to whether the change reached storage.
- * Where `questionFor` has something to ask first, a no keeps the form open.
- */
-export function useFormActions<Input extends FieldValues, Output>(
-  form: UseFormReturn<Input, unknown, Output>,
-  parent: 'History' | 'Settings',
-  submit: (values: Output) => Promise<boolean>,
-  questionFor?: (values: Output) => Question | null,
-): FormActions {
+/** `stored` resolves to whether the change reached storage. */
+type Finish = (stored: Promise<boolean> | null) => void;
+
+/** `submit` asks whatever it must, and calls `finish` unless the form is to stay open. */
+export function useFormActions<Text extends FieldValues, Value>(
+  form: Form<Text, Value>,
+  submit: (value: Value, finish: Finish, handOver: HandOver) => void | Promise<void>,
+): FormActions<Text, Value> {
   const { t } = useTranslation();
-  const goTo = useGoTo();
-  // A second tap must not submit again before the form has closed.
-  const saving = useRef(false);
+  const navigation = useStack();
+  const stage = useRef<'open' | 'saving' | 'finished'>('open');
+  const isFinished = (): boolean => stage.current === 'finished';
+
+  const handOver: HandOver = (...route) => {
+    stage.current = 'finished';
+    navigation.replace(...route);
+  };
+
+  // The change is in memory at once, and the next screen tells of a failed write.
+  const finish: Finish = async (stored) => {
+    if (!isFinished()) {
+      stage.current = 'finished';
+      navigation.goBack();
+    }
+    if (!stored) toast(t('storage.nothingToSave'));
+    else if (await stored) toast(t('storage.saved'));
+  };
 
   return {
+    form,
+    isFinished,
     async save() {
-      if (saving.current) return;
-      saving.current = true;
-      await form.handleSubmit(async (values) => {
-        const question = questionFor?.(values);
-        if (question && !(await confirm(question))) return;
-        // The change is in memory at once, and the next screen tells of a failed write.
-        const stored = submit(values);
-        goTo(parent);
-        if (await stored) toast(t('storage.saved'));
-      })();
-      saving.current = false;
+      if (stage.current !== 'open') return;
+      stage.current = 'saving';
+      await form.handleSubmit((value) => submit(value, finish, handOver))();
+      if (!isFinished()) stage.current = 'open';
     },
-    async cancel() {
-      const question = {
-        title: t('discard.title'),
-        body: t('discard.body'),
-        confirmLabel: t('discard.confirm'),
-      };
-      // Reading `isDirty` would draw the whole form again on the first key.
-      const untouched =
-        JSON.stringify(form.getValues()) === JSON.stringify(form.formState.defaultValues);
-      if (untouched || (await confirm(question))) goTo(parent);
-    },
+    handOver,
   };
 }

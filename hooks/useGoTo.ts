@@ -1,7 +1,10 @@
-import { type NavigationProp, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
-import type { Routes } from '@/models/routes';
+import type { DrawerRoutes, Routes } from '@/models/routes';
 
-export function useGoTo(): NavigationProp<Routes>['navigate'] {
-  return useNavigation<NavigationProp<Routes>>().navigate;
-}
+type Navigation = NativeStackNavigationProp<Routes & DrawerRoutes>;
+
+export const useStack = (): Navigation => useNavigation<Navigation>();
+
+export const useGoTo = (): Navigation['navigate'] => useStack().navigate;

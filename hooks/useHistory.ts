@@ -2,60 +2,42 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDay } from '@/format/dates';
-import type { SalaryEntry } from '@/models/stored';
-import { deleteEntry } from '@/stores/edits';
+import { firstDayOf, type HistoryRecord, type ListedRecord, listRecords } from '@/payroll/records';
+import { deleteRecord, undoDeletion } from '@/stores/edits';
 import { confirm, toast } from '@/stores/prompts';
-import { useReady } from '@/stores/saved';
-import { dayOf } from '@/units/days';
 
-import { useToday } from './useFigures';
+import { usePlan, useToday } from './useFigures';
 import { useGoTo } from './useGoTo';
 
-export interface HistoryRow {
-  entry: SalaryEntry;
-  timing: 'past' | 'current' | 'scheduled';
-  first: boolean;
-}
-
 interface History {
-  /** Newest first. */
-  rows: HistoryRow[];
-  /** Opens the form on an entry, or on a new one. */
-  open(entry?: SalaryEntry): void;
-  remove(entry: SalaryEntry): Promise<void>;
+  rows: ListedRecord[];
+  open(record: HistoryRecord): void;
+  remove(record: HistoryRecord): Promise<void>;
 }
 
 export function useHistory(): History {
   const { t } = useTranslation();
   const goTo = useGoTo();
   const today = useToday();
-  const spans = useReady(({ plan }) => plan.spans);
+  const { entries, absences } = usePlan();
 
-  const rows = useMemo(
-    () =>
-      spans
-        .map(({ entry, from, to }, index): HistoryRow => ({
-          entry,
-          timing: from > today ? 'scheduled' : to > today ? 'current' : 'past',
-          first: index === 0,
-        }))
-        .reverse(),
-    [spans, today],
-  );
+  const rows = useMemo(() => listRecords(entries, absences, today), [entries, absences, today]);
 
   const open = useCallback(
-    (entry?: SalaryEntry) => goTo('Entry', { from: 'History', entryId: entry?.id }),
+    (record: HistoryRecord) => goTo('kind' in record ? 'Absence' : 'Entry', { id: record.id }),
     [goTo],
   );
 
   const remove = useCallback(
-    async (entry: SalaryEntry) => {
+    async (record: HistoryRecord) => {
+      const words = 'kind' in record ? 'absence' : 'history';
       const confirmed = await confirm({
-        title: t('history.deleteTitle'),
-        body: t('history.deleteBody', { date: formatDay(dayOf(entry.effectiveDate)) }),
+        title: t(`${words}.deleteTitle`),
+        body: t(`${words}.deleteBody`, { date: formatDay(firstDayOf(record)) }),
         confirmLabel: t('action.delete'),
       });
-      if (confirmed && (await deleteEntry(entry.id))) toast(t('history.deleted'));
+      if (!confirmed || !(await deleteRecord(record))) return;
+      toast(t('history.deleted'), { label: t('action.undo'), onPress: () => undoDeletion(record) });
     },
     [t],
   );

@@ -1,70 +1,112 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useEffect, useRef } from 'react';
 import * as v from 'valibot';
 
 import * as fields from '@/format/fields';
-import { payFields, payText, type PayText } from '@/format/pay';
+import { payFields, payText, type PayText } from '@/format/payText';
 import type { ConsentBoxes } from '@/models/stored';
-import { onboard } from '@/stores/edits';
+import { minimumWageDay } from '@/payroll/minimumWage';
+import { askAboutSalary } from '@/stores/askAboutSalary';
+import { startJob } from '@/stores/jobs';
 import { type Day, dayOf } from '@/units/days';
 
 import { useToday } from './useFigures';
+import { useStack } from './useGoTo';
+import { type Form, useSchemaForm } from './useSchemaForm';
 
-export const STEPS = ['payType', 'startDate', 'amount', 'consent'] as const;
+// A new job keeps the consent.
+export const STEPS = {
+  Welcome: ['payType', 'startDate', 'amount', 'consent'],
+  NewJob: ['payType', 'startDate', 'amount'],
+} as const;
 
 interface Answers {
   pay: PayText;
+  /** The monthly salary that the user has already stood by. */
+  acceptedSalary: number | null;
   startDate: string;
   consent: ConsentBoxes;
 }
 
 interface Onboarding {
-  form: UseFormReturn<Answers, unknown, unknown>;
-  step: (typeof STEPS)[number];
-  minimumWageDay: Day;
-  next(): void;
-  back: (() => void) | null;
+  form: Form<Answers, unknown>;
+  wageDay: Day;
+  next(): Promise<void>;
 }
 
-export function useOnboarding(): Onboarding {
+const BLANK: Answers = {
+  pay: payText(),
+  acceptedSalary: null,
+  startDate: '',
+  consent: { collection: false, overseasTransfer: false },
+};
+
+/** Each step is a screen, so that Back goes one up. The answers last as long as the first does. */
+let draft = { run: '', answers: BLANK };
+
+export function useOnboarding(flow: keyof typeof STEPS, index: number): Onboarding {
+  const navigation = useStack();
   const today = useToday();
-  const [index, setIndex] = useState(0);
-  const step = STEPS[index]!;
+  const step = STEPS[flow][index]!;
+  const run = navigation.getState().routes.find(({ name }) => name === flow)?.key ?? '';
   const startDate = fields.startDate(today);
   const complete = v.object({ startDate, pay: payFields });
   const schema = {
-    payType: v.any(),
+    payType: v.unknown(),
     startDate: v.object({ startDate }),
-    amount: complete,
-    consent: complete,
+    amount: v.object({ pay: payFields }),
+    consent: v.unknown(),
   }[step];
 
-  const form = useForm<Answers, unknown, unknown>({
-    resolver: valibotResolver(schema as v.GenericSchema<Answers, unknown>),
-    defaultValues: {
-      pay: payText('monthly'),
-      startDate: '',
-      consent: { collection: false, overseasTransfer: false },
+  const form = useSchemaForm(
+    schema as v.GenericSchema<Answers, unknown>,
+    draft.run === run ? draft.answers : BLANK,
+  );
+  const { subscribe, getValues } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback() {
+          const { pay, ...own } = getValues();
+          const kept = draft.run === run ? draft.answers : BLANK;
+          // A step that waited behind later ones holds old copies of their answers.
+          const answers = {
+            payType: { pay: { ...kept.pay, payType: pay.payType } },
+            startDate: { startDate: own.startDate },
+            amount: { pay, acceptedSalary: own.acceptedSalary },
+            consent: { consent: own.consent },
+          }[step];
+          draft = { run, answers: structuredClone({ ...kept, ...answers }) };
+        },
+      }),
+    [subscribe, getValues, run, step],
+  );
+
+  async function advance(): Promise<void> {
+    if (step === 'amount') {
+      const pay = await askAboutSalary(getValues('pay'), [getValues('acceptedSalary')]);
+      if (!pay) return;
+      form.setValue('pay', pay);
+      form.setValue('acceptedSalary', fields.read(payFields, pay)?.monthlyAmount ?? null);
+    }
+    if (index + 1 < STEPS[flow].length) return navigation.push(flow, { step: index + 1 });
+    const job = fields.read(complete, getValues());
+    // A browser's Forward can skip a step whose answer no longer holds.
+    if (!job) return navigation.pop(index - 1);
+    void startJob(job.pay, job.startDate, getValues('consent'));
+    if (flow === 'NewJob') navigation.popTo('Main', { screen: 'Home' });
+  }
+
+  const advancing = useRef(false);
+  const starts = fields.read(startDate, getValues('startDate'));
+  return {
+    form,
+    wageDay: minimumWageDay([], starts ? dayOf(starts) : today, today),
+    async next() {
+      if (advancing.current || !navigation.isFocused()) return;
+      advancing.current = true;
+      await form.handleSubmit(advance)();
+      advancing.current = false;
     },
-  });
-
-  function move(to: number): void {
-    // Each step starts unsubmitted, so that it does not scold half-typed input.
-    form.reset(undefined, { keepValues: true });
-    setIndex(to);
-  }
-
-  async function next(): Promise<void> {
-    let valid = false;
-    await form.handleSubmit(() => (valid = true))();
-    if (!valid) return;
-    if (step !== 'consent') return move(index + 1);
-    const answers = v.parse(complete, form.getValues());
-    await onboard(answers.pay, answers.startDate, form.getValues('consent'));
-  }
-
-  const starts = fields.read(startDate, form.getValues('startDate'));
-  const minimumWageDay = starts ? Math.max(dayOf(starts), today) : today;
-  return { form, step, minimumWageDay, next, back: index > 0 ? () => move(index - 1) : null };
+  };
 }

@@ -1,83 +1,48 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, type TextStyle } from 'react-native';
 
-import { FONTS } from '@/constants/fonts';
-import type { Palette, Tone } from '@/constants/themes';
 import { MASK, numberParts } from '@/format/amounts';
 import { useAmounts } from '@/hooks/useAmounts';
-import { usePalette } from '@/hooks/usePalette';
 import { type Line, valueAt } from '@/payroll/line';
 
-import { LINE_HEIGHT, MONO_SPACING, SMALL } from './digitSize';
-import { FlipFigure, FlipWords } from './FlipFigure';
-import { Spoken } from './Spoken';
-import { Ticker } from './Ticker';
+import { type FigureLook, LiveFigure, StillFigure } from './Figures';
+import { Spoken, SpokenAmount } from './Spoken';
 
-interface FaceProps {
-  size: number;
-  tone: Tone;
-  testID: string;
-}
-
-function face(palette: Palette, { size, tone }: FaceProps): TextStyle {
-  const color = palette[tone];
-  const height = size * LINE_HEIGHT;
-  const base = { color, fontSize: size, lineHeight: height, height };
-  if (palette.name !== 'deskclock') return { ...base, ...FONTS.bold };
-  return {
-    ...base,
-    ...FONTS.mono,
-    letterSpacing: size * MONO_SPACING,
-    textShadowColor: `${color}80`,
-    textShadowRadius: size / 4,
-  };
-}
-
-/** Words in a counter's place and style: a countdown, or the mask. */
-export function StillFigure({ text, ...props }: FaceProps & { text: string }): ReactElement {
-  const palette = usePalette();
-  const { size, tone, testID } = props;
-  if (palette.name === 'flip')
-    return <FlipWords text={text} size={size} color={palette[tone]} testID={testID} />;
-  return (
-    <Text allowFontScaling={false} testID={testID} style={face(palette, props)}>
-      {text}
-    </Text>
-  );
+interface Props extends FigureLook {
+  line: Line;
+  label: string;
 }
 
 /** A large live amount with two small decimals. It takes its size from the room it has. */
-export function Counter({
-  line,
-  label,
-  ...props
-}: FaceProps & { line: Line; label: string }): ReactElement {
+export function Counter({ line, label, ...look }: Props): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
-  const { hidden } = useAmounts();
-  const { size, tone, testID } = props;
-  const small = { fontSize: size * SMALL, letterSpacing: 0 };
-  const partsAt = (now: number): [string, string] => numberParts(valueAt(line, now), 2);
-
   return (
-    <Spoken label={label} line={line}>
-      {hidden ? (
-        <StillFigure text={MASK} {...props} />
-      ) : palette.name === 'flip' ? (
-        <FlipFigure partsAt={partsAt} size={size} color={palette[tone]} testID={testID} />
+    <SpokenAmount label={label} line={line}>
+      {useAmounts().hidden ? (
+        <StillFigure text={MASK} {...look} />
       ) : (
-        <Text allowFontScaling={false} testID={testID} style={face(palette, props)}>
-          <Text style={[styles.sign, small]}>{t('unit.wonBefore')}</Text>
-          <Ticker read={(now) => partsAt(now)[0]} />
-          <Text style={small}>
-            <Ticker read={(now) => partsAt(now)[1]} />
-          </Text>
-          <Text style={[styles.sign, small]}>{t('unit.wonAfter')}</Text>
-        </Text>
+        <LiveFigure
+          partsAt={(now) => numberParts(valueAt(line, now), 2)}
+          before={t('unit.wonBefore')}
+          after={t('unit.wonAfter')}
+          {...look}
+        />
       )}
-    </Spoken>
+    </SpokenAmount>
   );
 }
 
-const styles = StyleSheet.create({ sign: FONTS.bold });
+/** `decimals` should be enough for the last of them to move every second. */
+export function PercentCounter({
+  line,
+  label,
+  decimals,
+  ...look
+}: Props & { decimals: number }): ReactElement {
+  const partsAt = (now: number): [string, string] => numberParts(valueAt(line, now), decimals);
+  return (
+    <Spoken read={(now) => `${label}, ${partsAt(now)[0]}%`}>
+      <LiveFigure partsAt={partsAt} before="" after="%" {...look} />
+    </Spoken>
+  );
+}

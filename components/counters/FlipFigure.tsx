@@ -1,12 +1,18 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useMotion } from '@/hooks/useAccessibility';
-import { useClock } from '@/stores/clock';
+import { useScreenClock } from '@/hooks/useScreenClock';
 
 import { SMALL } from './digitSize';
 import { FlipCard, FlipMark } from './FlipCard';
+
+export interface LiveText {
+  partsAt(now: number): [whole: string, fraction: string];
+  /** The signs around the number. */
+  before: string;
+  after: string;
+}
 
 interface Props {
   size: number;
@@ -26,7 +32,7 @@ function Cards({ text, ...look }: Props & { text: string }): ReactElement[] {
 }
 
 function LiveCards({ read, ...look }: Props & { read(now: number): string }): ReactElement {
-  return <Cards text={useClock(({ now }) => read(now))} {...look} />;
+  return <Cards text={useScreenClock(({ now }) => read(now))} {...look} />;
 }
 
 export function FlipWords({
@@ -40,18 +46,15 @@ export function FlipWords({
   );
 }
 
-export function FlipFigure(
-  props: Props & { partsAt(now: number): [whole: string, fraction: string]; testID: string },
-): ReactElement {
-  const { partsAt, size, color, testID } = props;
-  const { t } = useTranslation();
+export function FlipFigure(props: Props & LiveText & { testID: string }): ReactElement {
+  const { partsAt, before, after, size, color, testID } = props;
   const small = { size: size * SMALL, color };
   return (
     <View testID={testID} style={styles.row}>
-      <FlipMark text={t('unit.wonBefore')} {...small} />
+      <FlipMark text={before} {...small} />
       <LiveCards read={(now) => partsAt(now)[0]} size={size} color={color} />
       <LiveCards read={(now) => partsAt(now)[1]} {...small} />
-      <FlipMark text={t('unit.wonAfter')} {...small} />
+      <FlipMark text={after} {...small} />
     </View>
   );
 }

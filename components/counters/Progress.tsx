@@ -33,11 +33,11 @@ export function Progress(props: BarProps & { percent: number }): ReactElement {
 /** How far a live amount is toward a total. A minute moves it less than a pixel. */
 export function LiveProgress({
   line,
-  total,
+  total = 100,
   ...bar
-}: BarProps & { line: Line; total: number }): ReactElement {
+}: BarProps & { line: Line; total?: number }): ReactElement {
   const amount = valueAt(line, useNow(60));
-  return <Progress percent={total > 0 ? (amount / total) * 100 : 0} {...bar} />;
+  return <Progress percent={(amount / total) * 100} {...bar} />;
 }
 
 const styles = StyleSheet.create({ bar: { height: 6, borderRadius: 3 } });

@@ -6,27 +6,42 @@ import { useAmounts } from '@/hooks/useAmounts';
 import { useNow } from '@/hooks/useFigures';
 import { type Line, valueAt } from '@/payroll/line';
 
-interface Props {
-  label: string;
-  line: Line;
-  children: ReactNode;
-}
-
 const SPOKEN_EVERY_SECONDS = 10;
 
 /** Stands in for ticking digits, which a screen reader would read again every second. */
-export function Spoken({ label, line, children }: Props): ReactElement {
-  const { t } = useTranslation();
-  const { hidden, won } = useAmounts();
-  const now = useNow(SPOKEN_EVERY_SECONDS);
+export function Spoken({
+  read,
+  children,
+}: {
+  read(now: number): string;
+  children: ReactNode;
+}): ReactElement {
   return (
     <View
       accessible
       // A browser reads the label of an image, but not of plain text.
       accessibilityRole={Platform.OS === 'web' ? 'image' : 'text'}
-      aria-label={`${label}, ${hidden ? t('unit.hidden') : won(valueAt(line, now))}`}
+      aria-label={read(useNow(SPOKEN_EVERY_SECONDS))}
     >
       <View aria-hidden>{children}</View>
     </View>
+  );
+}
+
+export function SpokenAmount({
+  label,
+  line,
+  children,
+}: {
+  label: string;
+  line: Line;
+  children: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { hidden, won } = useAmounts();
+  return (
+    <Spoken read={(now) => `${label}, ${hidden ? t('unit.hidden') : won(valueAt(line, now))}`}>
+      {children}
+    </Spoken>
   );
 }

@@ -1,4 +1,4 @@
-import { useClock } from '@/stores/clock';
+import { useScreenClock } from '@/hooks/useScreenClock';
 
 export interface TickerProps {
   read(now: number): string;
@@ -6,5 +6,5 @@ export interface TickerProps {
 
 /** Text that follows the clock, for use inside a `Text`. Nothing else renders on a tick. */
 export function Ticker({ read }: TickerProps): string {
-  return useClock(({ now }) => read(now));
+  return useScreenClock(({ now }) => read(now));
 }

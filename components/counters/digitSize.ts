@@ -10,6 +10,7 @@ export const MONO_SPACING = -0.03;
 export const WIDTHS: Record<ThemeName, { digit: number; mark: number }> = {
   passbook: { digit: 0.6, mark: 0.27 },
   deskclock: { digit: 0.63 + MONO_SPACING, mark: 0.63 + MONO_SPACING },
+  night: { digit: 0.6, mark: 0.27 },
   flip: { digit: 0.8, mark: 0.27 },
 };
 const WON_SIGN = 1.4;

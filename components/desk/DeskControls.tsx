@@ -7,61 +7,121 @@ import { Glyph, type GlyphName } from '@/components/layouts/Glyph';
 import { ThemedText } from '@/components/layouts/ThemedText';
 import { TOUCH_TARGET } from '@/constants/layout';
 import { useAmounts } from '@/hooks/useAmounts';
-import type { DeskControlsState } from '@/hooks/useDeskControls';
+import { useDeskChoices } from '@/hooks/useDeskChoices';
 import { usePalette } from '@/hooks/usePalette';
+import type { ScreenAwake } from '@/hooks/useScreenAwake';
+import { toggleFullScreen } from '@/services/fullScreen';
 
-/** When faded they keep their place: the face stays still, and a keyboard can reach them. */
-export function DeskControls(controls: DeskControlsState): ReactElement {
+interface Props {
+  shown: boolean;
+  awake: ScreenAwake;
+  /** Any use of a control. */
+  onTouch(): void;
+}
+
+interface Control {
+  icon: GlyphName;
+  label: string;
+  /** What a control that steps through choices is for; its label is the current choice. */
+  purpose?: string;
+  on?: boolean;
+  testID?: string;
+  act(): void;
+}
+
+/** When faded they keep their place, so that a keyboard can reach them. */
+export function DeskControls({ shown, awake, onTouch }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { hidden, toggleHidden } = useAmounts();
+  const { face, dim, theme, turnFace, nextDim, nextTheme } = useDeskChoices();
 
-  const control = (icon: GlyphName, label: string, act: () => void, on?: boolean): ReactElement => (
-    <Toggle
-      role={on === undefined ? 'button' : 'switch'}
-      checked={on}
-      onFocus={controls.reveal}
-      onPress={() => {
-        controls.reveal();
-        act();
-      }}
-      style={[styles.control, { backgroundColor: on ? palette.primary : palette.soft }]}
-    >
-      <View style={styles.content}>
-        <Glyph name={icon} color={on ? palette.onPrimary : palette.onSoft} size={18} />
-        <ThemedText
-          variant="labelMedium"
-          tone={on ? 'onPrimary' : 'onSoft'}
-          maxFontSizeMultiplier={1.2}
-          style={styles.label}
-        >
-          {label}
-        </ThemedText>
-      </View>
-    </Toggle>
-  );
+  const controls: Control[] = [
+    {
+      icon: 'view-carousel-outline',
+      purpose: t('desk.face'),
+      label: t(`desk.face_${face}`),
+      testID: 'desk-face',
+      act: () => turnFace(1),
+    },
+    {
+      icon: 'palette-outline',
+      purpose: t('theme.legend'),
+      label: t(`theme.${theme}`),
+      act: nextTheme,
+    },
+    { icon: 'weather-night', label: t(`desk.dim_${dim}`), testID: 'desk-dim', act: nextDim },
+    {
+      icon: 'eye-off-outline',
+      label: t('desk.hide'),
+      purpose: t('action.hideAmounts'),
+      on: hidden,
+      act: toggleHidden,
+    },
+    {
+      icon: 'lightbulb-on-outline',
+      label: t('desk.keepOn'),
+      on: awake.keepOn,
+      testID: 'desk-keep-on',
+      act: awake.toggleKeepOn,
+    },
+  ];
+  if (toggleFullScreen)
+    controls.push({ icon: 'fullscreen', label: t('desk.fullScreen'), act: toggleFullScreen });
 
   return (
-    <View testID="desk-controls" style={[styles.row, !controls.shown && styles.faded]}>
-      {control('palette-outline', t('theme.legend'), controls.nextTheme)}
-      {control('brightness-4', t('desk.dim'), controls.toggleDimmed, controls.dimmed)}
-      {control('eye-off-outline', t('action.hideAmounts'), toggleHidden, hidden)}
-      {control('lightbulb-on-outline', t('desk.keepOn'), controls.toggleKeepOn, controls.keepOn)}
+    <View testID="desk-controls" style={[styles.row, !shown && styles.faded]}>
+      {controls.map(({ icon, label, purpose, on, testID, act }) => (
+        <Toggle
+          key={icon}
+          role={on === undefined ? 'button' : 'switch'}
+          aria-label={purpose && (on === undefined ? `${purpose}: ${label}` : purpose)}
+          checked={on}
+          testID={testID}
+          onFocus={onTouch}
+          onPress={() => {
+            onTouch();
+            act();
+          }}
+          style={[styles.control, { backgroundColor: on ? palette.primary : palette.soft }]}
+        >
+          <View style={styles.content}>
+            <Glyph name={icon} color={on ? palette.onPrimary : palette.onSoft} size={18} />
+            <ThemedText
+              variant="labelMedium"
+              tone={on ? 'onPrimary' : 'onSoft'}
+              allowFontScaling={false}
+              style={styles.label}
+            >
+              {label}
+            </ThemedText>
+          </View>
+        </Toggle>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8 },
+  row: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: TOUCH_TARGET,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: 4,
+  },
   faded: { opacity: 0, pointerEvents: 'none' },
   control: {
     flexGrow: 1,
-    flexBasis: 64,
-    maxWidth: 112,
+    flexBasis: 76,
+    maxWidth: 116,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     borderRadius: 14,
   },
-  content: { alignItems: 'center', padding: 4, gap: 2 },
+  content: { alignItems: 'center', padding: 2, gap: 2 },
   label: { textAlign: 'center' },
 });

@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LINE_HEIGHT } from '@/components/counters/digitSize';
-import { ThemedText } from '@/components/layouts/ThemedText';
 import { usePalette } from '@/hooks/usePalette';
+
+import { DeskText } from './DeskText';
 
 export interface PanelSize {
   width: number;
@@ -14,32 +15,25 @@ export interface PanelSize {
 interface Props {
   size: PanelSize;
   label: string;
-  note: string;
+  note?: ReactNode;
   progress?: ReactNode;
   children: ReactNode;
 }
 
-/** One half of the desk clock. Its type follows the screen's size, which it must fill exactly. */
+/** A label, a large figure, its bar and a note. */
 export function DeskPanel({ size, label, note, progress, children }: Props): ReactElement {
   const { name, rule } = usePalette();
-  const words = {
-    fontSize: size.words,
-    lineHeight: size.words * 1.4,
-    textAlign: 'center',
-  } as const;
   const ruled = name === 'passbook' && [styles.ruled, { borderColor: rule }];
   return (
-    <View style={[styles.panel, { width: size.width, gap: size.words * 0.6 }]}>
-      <ThemedText variant="labelLarge" tone="quiet" allowFontScaling={false} style={words}>
+    <View style={[styles.panel, { width: size.width, gap: size.words * 0.5 }]}>
+      <DeskText variant="labelLarge" size={size.words}>
         {label}
-      </ThemedText>
-      <View style={[styles.figure, ruled, { height: size.digits * LINE_HEIGHT + 8 }]}>
+      </DeskText>
+      <View style={[styles.figure, ruled, { height: size.digits * LINE_HEIGHT + 2 }]}>
         {children}
       </View>
       <View style={styles.progress}>{progress}</View>
-      <ThemedText tone="quiet" allowFontScaling={false} style={words}>
-        {note}
-      </ThemedText>
+      {typeof note === 'string' ? <DeskText size={size.words}>{note}</DeskText> : note}
     </View>
   );
 }
@@ -48,5 +42,5 @@ const styles = StyleSheet.create({
   panel: { alignItems: 'center' },
   figure: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
   ruled: { borderTopWidth: 1, borderBottomWidth: 1 },
-  progress: { width: '60%', height: 6 },
+  progress: { width: '70%', height: 6 },
 });

@@ -2,17 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconAction } from '@/components/layouts/Buttons';
 import { Glyph, type GlyphName } from '@/components/layouts/Glyph';
 import { Caption } from '@/components/layouts/ThemedText';
-import { TOUCH_TARGET } from '@/constants/layout';
 import { usePalette } from '@/hooks/usePalette';
 import type { AwakeStatus } from '@/hooks/useScreenAwake';
+import { DESK_FACES, type Profile } from '@/models/stored';
 
 interface Props {
   awake: AwakeStatus | null;
-  onExit(): void;
+  face: Profile['deskFace'];
 }
+
+export const STATUS_HEIGHT = 20;
 
 const ICONS: Record<AwakeStatus, GlyphName> = {
   charging: 'lightning-bolt',
@@ -22,35 +23,31 @@ const ICONS: Record<AwakeStatus, GlyphName> = {
   refused: 'alert-circle-outline',
 };
 
-/** Whether the screen will stay on, and the exit, which never fades. */
-export function DeskStatus({ awake, onExit }: Props): ReactElement {
+/** Whether the screen will stay on, and which of the faces this is. */
+export function DeskStatus({ awake, face }: Props): ReactElement {
   const { t } = useTranslation();
-  const { quiet } = usePalette();
+  const { quiet, rule } = usePalette();
   return (
     <View style={styles.row}>
-      <View style={styles.status}>
-        {awake && (
-          <>
-            <Glyph name={ICONS[awake]} color={quiet} size={16} />
-            <Caption testID="desk-awake" maxFontSizeMultiplier={1.3} style={styles.words}>
-              {t(`desk.${awake}`)}
-            </Caption>
-          </>
-        )}
-      </View>
-      <IconAction
-        icon="close"
-        tone="quiet"
-        label={t('desk.exit')}
-        testID="desk-exit"
-        onPress={onExit}
-      />
+      {awake && <Glyph name={ICONS[awake]} color={quiet} size={16} />}
+      <Caption testID="desk-awake" maxFontSizeMultiplier={1.1} style={styles.words}>
+        {awake ? t(`desk.${awake}`) : ''}
+      </Caption>
+      {DESK_FACES.map((each) => (
+        <View key={each} style={[styles.dot, { backgroundColor: each === face ? quiet : rule }]} />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingLeft: TOUCH_TARGET },
-  status: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
-  words: { flexShrink: 1 },
+  row: {
+    minHeight: STATUS_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingRight: 8,
+  },
+  words: { flex: 1 },
+  dot: { width: 7, height: 7, borderRadius: 4 },
 });

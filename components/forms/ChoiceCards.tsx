@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { Glyph } from '@/components/layouts/Glyph';
 import { RowContent, type RowProps } from '@/components/lists/RowContent';
 import { RADIUS } from '@/constants/layout';
+import { useCramped } from '@/hooks/useLayout';
 import { usePalette } from '@/hooks/usePalette';
 
 import { Toggle } from './Toggle';
 
 interface Props<Value> {
   label: string;
+  sideBySide?: boolean;
   choices: (RowProps & { value: Value; testID?: string })[];
 }
 
@@ -18,8 +20,13 @@ export function ChoiceCards<Value extends string>(
   props: Props<Value> & { value: Value; onChange(value: Value): void },
 ): ReactElement {
   const palette = usePalette();
+  const sideBySide = !useCramped() && props.sideBySide;
   return (
-    <View role="radiogroup" aria-label={props.label} style={styles.cards}>
+    <View
+      role="radiogroup"
+      aria-label={props.label}
+      style={[styles.cards, sideBySide && styles.row]}
+    >
       {props.choices.map(({ value, testID, ...row }) => {
         const chosen = value === props.value;
         const colors = chosen
@@ -39,7 +46,7 @@ export function ChoiceCards<Value extends string>(
             checked={chosen}
             testID={testID}
             onPress={() => props.onChange(value)}
-            style={[styles.card, colors]}
+            style={[styles.card, sideBySide && styles.equal, colors]}
           >
             <RowContent {...row} before={radio} />
           </Toggle>
@@ -56,5 +63,7 @@ export function ChoiceField({ name, ...cards }: Props<string> & { name: string }
 
 const styles = StyleSheet.create({
   cards: { gap: 8 },
+  row: { flexDirection: 'row' },
+  equal: { flex: 1 },
   card: { borderWidth: 2, borderRadius: RADIUS.row },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Caption } from '@/components/layouts/ThemedText';
+import { useAnnouncement } from '@/hooks/useAccessibility';
 
 interface Props {
   error: string | undefined;
@@ -11,10 +12,11 @@ interface Props {
 
 /** What stands under a field: its error or its echo, then its help. */
 export function FieldNotes({ error, echo, help }: Props): ReactElement {
+  useAnnouncement(error);
   return (
     <>
       {error !== undefined && (
-        <Caption role="alert" aria-live="polite" tone="error" style={styles.note}>
+        <Caption role="alert" tone="error" style={styles.note}>
           {error}
         </Caption>
       )}

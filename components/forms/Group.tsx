@@ -9,10 +9,12 @@ interface Props {
   legend: string;
   /** For rows that bring their own padding. */
   flush?: boolean;
+  /** For lines of text. */
+  dense?: boolean;
   children: ReactNode;
 }
 
-export function Group({ legend, flush, children }: Props): ReactElement {
+export function Group({ legend, flush, dense, children }: Props): ReactElement {
   return (
     <View style={styles.group}>
       <ThemedText
@@ -24,7 +26,7 @@ export function Group({ legend, flush, children }: Props): ReactElement {
       >
         {legend}
       </ThemedText>
-      <Card style={[styles.outline, flush && styles.flush]}>{children}</Card>
+      <Card style={[styles.outline, flush && styles.flush, dense && styles.dense]}>{children}</Card>
     </View>
   );
 }
@@ -33,5 +35,6 @@ const styles = StyleSheet.create({
   group: { gap: 6 },
   legend: { paddingHorizontal: 4 },
   outline: { padding: GUTTER, gap: GUTTER, borderRadius: RADIUS.row },
+  dense: { gap: 10 },
   flush: { padding: 0, gap: 0, overflow: 'hidden' },
 });

@@ -1,49 +1,94 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputChangeEvent, View } from 'react-native';
 
 import { formatSpokenWon } from '@/format/amounts';
 import * as fields from '@/format/fields';
+import { regroup } from '@/format/regroup';
+import { usePalette } from '@/hooks/usePalette';
 
 import { FieldNotes } from './FieldNotes';
-import { OutlinedInput } from './OutlinedInput';
+import { INPUT_HEIGHT, INPUT_TEXT, Outline } from './Outline';
 
 interface Props {
   name: string;
   label: string;
   kind: 'won' | 'decimal' | 'whole';
   help?: string;
+  /** Follows the echo of an amount. */
+  alsoEcho?: string;
+  autoFocus?: boolean;
   testID?: string;
+  onEdit?(): void;
   onSubmit?(): void;
 }
 
-/** The text stays as it was typed; an amount is echoed below it the Korean way. */
-export function NumberField({ name, label, kind, help, testID, onSubmit }: Props): ReactElement {
+const ANY_AMOUNT = fields.won(null);
+
+/** An amount keeps its commas right while it is edited, and is echoed the Korean way. */
+export function NumberField(props: Props): ReactElement {
+  const { name, label, kind, help, alsoEcho, onEdit, onSubmit, ...input } = props;
+  const palette = usePalette();
   const {
-    field: { ref, value, onChange, onBlur },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ name });
-  const won = kind === 'won' ? fields.read(fields.amount, value) : null;
+  const [focused, setFocused] = useState(false);
+  const [selection, setSelection] = useState<{ start: number; end: number }>();
+  const won = kind === 'won' ? fields.read(ANY_AMOUNT, value) : null;
+  const echo = won !== null && Number.isSafeInteger(won) ? [formatSpokenWon(won), alsoEcho] : [];
+
+  function change({ nativeEvent }: TextInputChangeEvent): void {
+    // A browser tells what was put in, so a paste is known even where it differs by one digit.
+    const pasted = 'data' in nativeEvent && String(nativeEvent.data ?? '').length > 1;
+    const edited = kind === 'won' && !pasted ? regroup(value, nativeEvent.text) : null;
+    const moved = edited && edited.text !== nativeEvent.text && edited.caret < edited.text.length;
+    setSelection(moved ? { start: edited.caret, end: edited.caret } : undefined);
+    onChange(edited?.text ?? nativeEvent.text);
+    onEdit?.();
+  }
+
   return (
     <View>
-      <OutlinedInput
-        ref={ref}
-        label={label}
-        aria-invalid={error !== undefined}
-        testID={testID}
-        value={value}
-        error={error !== undefined}
-        inputMode={kind === 'decimal' ? 'decimal' : 'numeric'}
-        autoComplete="off"
-        onChangeText={onChange}
-        onBlur={onBlur}
-        onSubmitEditing={onSubmit}
-      />
+      <Outline label={label} filled={value !== ''} focused={focused} invalid={error !== undefined}>
+        <TextInput
+          ref={ref}
+          aria-label={label}
+          aria-invalid={error !== undefined}
+          value={value}
+          selection={selection}
+          inputMode={kind === 'decimal' ? 'decimal' : 'numeric'}
+          autoComplete="off"
+          maxFontSizeMultiplier={2}
+          cursorColor={palette.primary}
+          keyboardAppearance={palette.dark ? 'dark' : 'light'}
+          onChange={change}
+          onSelectionChange={({ nativeEvent }) => {
+            // The caret is held only until it has arrived.
+            if (nativeEvent.selection.start === selection?.start) setSelection(undefined);
+          }}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          onSubmitEditing={onSubmit}
+          style={[styles.input, { color: palette.text }]}
+          {...input}
+        />
+      </Outline>
       <FieldNotes
         error={error?.message}
-        echo={won === null ? undefined : formatSpokenWon(won)}
+        echo={echo.filter(Boolean).join(' · ') || undefined}
         help={help}
       />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  input: {
+    ...INPUT_TEXT,
+    minHeight: INPUT_HEIGHT,
+    paddingHorizontal: 14,
+    // The field's own outline shows the focus.
+    ...Platform.select({ web: { outlineStyle: 'solid', outlineWidth: 0 } as const }),
+  },
+});

@@ -1,69 +1,45 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { read } from '@/format/fields';
-import { payFields, type PayText } from '@/format/pay';
 import { PAY_TYPES } from '@/models/stored';
-import type { Day } from '@/units/days';
 
 import { ChoiceField } from './ChoiceCards';
-import { HourlyConversion } from './HourlyConversion';
-import { NumberField } from './NumberField';
+import { HourlyFields } from './HourlyFields';
+import { SalaryField } from './SalaryField';
 
 const ICONS = { monthly: 'calendar-month-outline', hourly: 'clock-outline' } as const;
 
-export function PayTypeField(): ReactElement {
+/** `brief` is for a form in which the type is seldom changed. */
+export function PayTypeField({ brief }: { brief?: boolean }): ReactElement {
   const { t } = useTranslation();
   const choices = PAY_TYPES.map((value) => ({
     value,
-    icon: ICONS[value],
     title: t(`payType.${value}`),
-    caption: t(`payType.${value}Caption`),
     testID: `pay-type-${value}`,
+    ...(!brief && { icon: ICONS[value], caption: t(`payType.${value}Caption`) }),
   }));
-  return <ChoiceField name="pay.payType" label={t('payType.legend')} choices={choices} />;
+  return (
+    <ChoiceField
+      name="pay.payType"
+      label={t('payType.legend')}
+      choices={choices}
+      sideBySide={brief}
+    />
+  );
 }
 
-interface Props {
-  /** The day whose minimum wage applies. */
-  day: Day;
-  onSubmit?(): void;
+interface Props extends ComponentProps<typeof HourlyFields> {
+  /** Follows the salary, on monthly pay. */
+  children?: ReactNode;
 }
 
-export function PayAmountFields({ day, onSubmit }: Props): ReactElement {
-  const { t } = useTranslation();
-  const text = useWatch<{ pay: PayText }, 'pay'>({ name: 'pay' });
-  if (text.payType === 'monthly') {
-    return (
-      <NumberField
-        name="pay.monthlyAmount"
-        kind="won"
-        label={t('field.monthlyAmount')}
-        testID="monthly-amount"
-        onSubmit={onSubmit}
-      />
-    );
-  }
-  const pay = read(payFields, text);
+export function PayAmountFields({ day, children, ...input }: Props): ReactElement {
+  if (useWatch({ name: 'pay.payType' }) === 'hourly') return <HourlyFields day={day} {...input} />;
   return (
     <>
-      <NumberField
-        key="wage"
-        name="pay.hourlyWage"
-        kind="won"
-        label={t('field.hourlyWage')}
-        testID="hourly-wage"
-      />
-      <NumberField
-        key="hours"
-        name="pay.weeklyHours"
-        kind="decimal"
-        label={t('field.weeklyHours')}
-        testID="weekly-hours"
-        onSubmit={onSubmit}
-      />
-      {pay?.monthlyAmount === null && <HourlyConversion pay={pay} day={day} />}
+      <SalaryField {...input} />
+      {children}
     </>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,14 +6,10 @@ import { LedgerLine } from '@/components/layouts/LedgerLine';
 import { Caption, ThemedText } from '@/components/layouts/ThemedText';
 import { formatDifference, formatWon } from '@/format/amounts';
 import { formatDay } from '@/format/dates';
-import type { EntryPreview, EntryText } from '@/hooks/useEntryForm';
+import { usePreview } from '@/hooks/usePreview';
 import type { Comparison } from '@/payroll/preview';
 
 import { Group } from './Group';
-
-interface Props {
-  previewOf(text: EntryText): EntryPreview | null;
-}
 
 function Compared(props: Comparison & { title: string; testID: string }): ReactElement {
   const { t } = useTranslation();
@@ -32,11 +27,11 @@ function Compared(props: Comparison & { title: string; testID: string }): ReactE
   );
 }
 
-export function PreviewCard({ previewOf }: Props): ReactElement | null {
+export function PreviewCard(): ReactElement | null {
   const { t } = useTranslation();
-  const preview = previewOf(useWatch() as EntryText);
+  const preview = usePreview();
   if (!preview) return null;
-  const { reflected, today, note } = preview;
+  const { reflected, today, unchangedBecause } = preview;
   return (
     <Group legend={t('preview.title')}>
       {reflected.day > today.day && (
@@ -47,8 +42,24 @@ export function PreviewCard({ previewOf }: Props): ReactElement | null {
         />
       )}
       <Compared testID="preview-today" title={t('preview.today')} {...today} />
-      {note && <Caption>{t(`preview.${note}`)}</Caption>}
+      {unchangedBecause && <Caption>{t(`preview.${unchangedBecause}`)}</Caption>}
     </Group>
+  );
+}
+
+/** The difference alone, for beside the Save button. */
+export function PreviewHeadline(): ReactElement | null {
+  const { t } = useTranslation();
+  const preview = usePreview();
+  const headline = [preview?.reflected, preview?.today].find((row) => row?.difference);
+  if (!headline) return null;
+  return (
+    <LedgerLine
+      testID="preview-headline"
+      tone="primary"
+      label={t('preview.headline', { date: formatDay(headline.day) })}
+      value={formatDifference(headline.difference)}
+    />
   );
 }
 

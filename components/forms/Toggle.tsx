@@ -1,15 +1,10 @@
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
-interface Props {
+import { Touchable, type TouchableProps } from '@/components/layouts/Touchable';
+
+interface Props extends TouchableProps {
   role: 'button' | 'checkbox' | 'radio' | 'switch';
   checked: boolean | undefined;
-  onPress(): void;
-  onFocus?(): void;
-  testID?: string;
-  style?: StyleProp<ViewStyle>;
-  children: ReactElement;
 }
 
 /** A pressable area that is one control to a screen reader and to the keyboard. */
@@ -22,5 +17,5 @@ export function Toggle({ checked, ...touchable }: Props): ReactElement {
       touchable.onPress();
     },
   };
-  return <TouchableRipple borderless aria-checked={checked} {...touchable} {...spaceBar} />;
+  return <Touchable repeats borderless aria-checked={checked} {...touchable} {...spaceBar} />;
 }

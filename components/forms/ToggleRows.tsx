@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 import { StyleSheet, Switch } from 'react-native';
 
 import { Glyph } from '@/components/layouts/Glyph';
@@ -44,6 +45,25 @@ export function CheckRow({ value, onChange, ...row }: Props): ReactElement {
     </Toggle>
   );
 }
+
+type FieldProps = RowProps & { name: string; onEdit?(): void };
+
+function useRowField({ name, onEdit, ...row }: FieldProps): Props {
+  const { value, onChange } = useController({ name }).field;
+  return {
+    ...row,
+    value,
+    onChange(on) {
+      onEdit?.();
+      onChange(on);
+    },
+  };
+}
+
+export const SwitchField = (props: FieldProps): ReactElement => (
+  <SwitchRow {...useRowField(props)} />
+);
+export const CheckField = (props: FieldProps): ReactElement => <CheckRow {...useRowField(props)} />;
 
 const styles = StyleSheet.create({
   row: { borderRadius: RADIUS.row },

@@ -1,71 +1,75 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { IconAction } from '@/components/layouts/Buttons';
+import { Columns } from '@/components/layouts/Columns';
+import { NewBuildNotice } from '@/components/layouts/NewBuildNotice';
 import { Notice } from '@/components/layouts/Notice';
-import { Page } from '@/components/layouts/Pages';
+import { Page } from '@/components/layouts/Page';
 import { Caption } from '@/components/layouts/ThemedText';
-import { GUTTER, MAX_WIDTH } from '@/constants/layout';
-import { useAmounts } from '@/hooks/useAmounts';
-import { useFigures } from '@/hooks/useFigures';
+import { HideAmountsButton } from '@/components/navigation/HideAmountsButton';
+import { MAX_WIDTH } from '@/constants/layout';
+import { useFigures, usePlan } from '@/hooks/useFigures';
 import { useLayout } from '@/hooks/useLayout';
+import { usePressingNotices } from '@/hooks/usePressingNotices';
+import { usePhase } from '@/hooks/useWorkday';
 import { spanOn } from '@/payroll/plan';
-import { openDeskClock } from '@/stores/deskMode';
-import { useReady } from '@/stores/saved';
+import { cut } from '@/units/rounding';
 
-import { Breakdown } from './Breakdown';
+import { DeskClockButton } from './DeskClockButton';
+import { HourlyCard } from './HourlyCard';
+import { Offers } from './Offers';
 import { PayCard } from './PayCard';
 import { SeveranceCard } from './SeveranceCard';
 import { SinceLastCheck } from './SinceLastCheck';
-import { TaxCard } from './TaxCard';
+import { TodayCard } from './TodayCard';
 
 export function Dashboard(): ReactElement {
   const { t } = useTranslation();
-  const { plan, growth, advancedReset } = useReady((ready) => ready);
+  const plan = usePlan();
   const figures = useFigures();
-  const { hidden, toggleHidden } = useAmounts();
+  const phase = usePhase();
   const { wide, twoColumns, columnWidth } = useLayout();
-  const { accrual, state } = figures.severance;
-  const column = twoColumns && styles.half;
+  const card = { plan, figures, width: columnWidth };
+  const { entry, monthly } = spanOn(plan, figures.day);
+  // One at a time, and today's card gives way to it, so that both counters stay in view.
+  const [notice] = usePressingNotices();
+  const hasHours = phase.state !== 'spread';
+  const totalIsConverted = entry.hourlyWage !== null && cut(monthly) === cut(figures.period.total);
 
+  const pay = (
+    <PayCard {...card} today={hasHours ? null : phase} totalIsConverted={totalIsConverted} />
+  );
+  const severance = <SeveranceCard {...card} />;
+  const today = hasHours && <TodayCard phase={phase} />;
+  const hourly = entry.hourlyWage !== null && (
+    <HourlyCard pay={entry} day={figures.day} withTotal={!totalIsConverted} />
+  );
   const actions = (
     <>
-      <IconAction
-        icon={hidden ? 'eye-off-outline' : 'eye-outline'}
-        label={t(hidden ? 'action.showAmounts' : 'action.hideAmounts')}
-        testID="hide-amounts"
-        onPress={toggleHidden}
-      />
-      <IconAction
-        icon="clock-digital"
-        label={t('desk.open')}
-        testID="open-desk-clock"
-        onPress={openDeskClock}
-      />
+      <HideAmountsButton />
+      <DeskClockButton />
     </>
   );
   return (
     <Page title={t(wide ? 'screen.Home' : 'appName')} actions={actions} maxWidth={MAX_WIDTH.page}>
-      {advancedReset && <Notice role="alert" text={t('storage.advancedReset')} />}
-      {growth.length > 0 && <SinceLastCheck growth={growth} />}
-      <View style={[styles.cards, twoColumns && styles.sideBySide]}>
-        <View style={column}>
-          <PayCard figures={figures} span={spanOn(plan, figures.day)} width={columnWidth} />
-        </View>
-        <View style={column}>
-          <SeveranceCard figures={figures} plan={plan} width={columnWidth} />
-        </View>
-      </View>
-      {plan.advanced.showTaxEstimate && state === 'accruing' && <TaxCard accrual={accrual} />}
-      <Breakdown figures={figures} plan={plan} />
+      <NewBuildNotice />
+      {notice && <Notice compact {...notice} />}
+      <SinceLastCheck {...card} />
+      <Columns>
+        {pay}
+        {!twoColumns && !notice && today}
+        {severance}
+        {!twoColumns && notice && today}
+        {!twoColumns && hourly}
+      </Columns>
+      {twoColumns && (today || hourly) && (
+        <Columns>
+          {today}
+          {hourly}
+        </Columns>
+      )}
+      <Offers />
       <Caption>{t('severance.disclaimer')}</Caption>
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  cards: { gap: GUTTER },
-  sideBySide: { flexDirection: 'row' },
-  half: { flex: 1 },
-});

@@ -4,101 +4,126 @@ import { StyleSheet, View } from 'react-native';
 
 import { Counter } from '@/components/counters/Counter';
 import { digitSize } from '@/components/counters/digitSize';
-import { LiveLine } from '@/components/counters/LiveLine';
+import { LiveAmount } from '@/components/counters/LiveAmount';
 import { LiveProgress } from '@/components/counters/Progress';
+import { TextButton, TextLink } from '@/components/layouts/Buttons';
 import { LedgerLine } from '@/components/layouts/LedgerLine';
+import { Spread } from '@/components/layouts/Spread';
 import { Caption, ThemedText } from '@/components/layouts/ThemedText';
-import { CARD_GAP, RADIUS } from '@/constants/layout';
+import { CARD_PADDING, RADIUS } from '@/constants/layout';
 import { formatDayRange } from '@/format/dates';
+import { payNote } from '@/format/pay';
 import { useAmounts } from '@/hooks/useAmounts';
+import { useGoTo } from '@/hooks/useGoTo';
 import { usePalette } from '@/hooks/usePalette';
-import type { DayFigures } from '@/payroll/figures';
-import { payRates } from '@/payroll/monthPay';
-import type { Span } from '@/payroll/plan';
+import { useDaysToPayday } from '@/hooks/useWorkday';
+import { periodPercent } from '@/payroll/monthPay';
+import { spanOn } from '@/payroll/plan';
+import type { Phase } from '@/payroll/workday';
+import { payWorking } from '@/payroll/working';
 
-interface Props {
-  figures: DayFigures;
-  span: Span;
-  width: number;
+import type { CardProps } from './cardProps';
+import { Details } from './Details';
+import { PaydayChip } from './PaydayChip';
+
+interface Props extends CardProps {
+  /** Null where today has a card of its own. */
+  today: Phase | null;
+  /** The period's total is also the hourly wage as a month. */
+  totalIsConverted: boolean;
 }
 
-const PADDING = 24;
-const LARGEST_DIGITS = 64;
+const LARGEST_DIGITS = 80;
 
-export function PayCard({ figures: { period, pay }, span, width }: Props): ReactElement {
+export function PayCard({ figures, plan, width, today, totalIsConverted }: Props): ReactElement {
+  const { day, period, pay } = figures;
   const { t } = useTranslation();
+  const goTo = useGoTo();
   const palette = usePalette();
-  const { won } = useAmounts();
-  const rates = payRates(pay);
+  const { won, sizedFor } = useAmounts();
   const tone = palette.dark ? 'payDigits' : 'onHero';
+  const daysToPayday = useDaysToPayday();
+  const change = { label: t('pay.change'), onPress: () => goTo('Pay') };
+  const total = (
+    <View testID={totalIsConverted ? 'converted-monthly' : undefined} style={styles.total}>
+      <ThemedText variant="titleSmall" tone="onHero" testID="period-total">
+        {won(period.total)}
+      </ThemedText>
+    </View>
+  );
 
   return (
     <View style={[styles.card, { backgroundColor: palette.hero }]}>
-      <View style={styles.spread}>
+      <Spread>
         <ThemedText variant="labelLarge" tone="onHero">
           {t('pay.title')}
         </ThemedText>
         <Caption tone="onHero" testID="period-label">
           {formatDayRange(period)}
         </Caption>
-      </View>
+      </Spread>
       <Counter
         testID="month-pay"
         label={t('pay.title')}
         line={pay}
         tone={tone}
-        size={digitSize(palette.name, period.total, width - 2 * PADDING, LARGEST_DIGITS)}
+        size={digitSize(
+          palette.name,
+          sizedFor(period.total),
+          width - 2 * CARD_PADDING,
+          Math.min(width / 6, LARGEST_DIGITS),
+        )}
       />
       <LiveProgress
         label={t('pay.progress')}
-        line={pay}
-        total={period.total}
+        line={periodPercent(period)}
         tone={tone}
         track="heroRule"
       />
       <View style={styles.lines}>
-        <LiveLine tone="onHero" label={t('pay.today')} line={{ ...pay, from: 0, to: rates.day }} />
-        <LedgerLine
-          tone="onHero"
-          label={t('pay.total')}
-          value={won(period.total)}
-          testID="period-total"
-        />
-        {span.entry.hourlyWage !== null && (
+        {today && (
           <LedgerLine
             tone="onHero"
-            label={t('hourly.converted')}
-            value={won(span.monthly)}
-            testID="converted-monthly"
+            label={t('today.title')}
+            value={
+              <LiveAmount
+                tone="onHero"
+                testID="today-pay"
+                label={t('today.title')}
+                line={today.pay}
+              />
+            }
           />
         )}
+        <LedgerLine tone="onHero" label={t('pay.total')} value={total} />
+        <Caption tone="onHero">{payNote(spanOn(plan, day).absence)}</Caption>
       </View>
-      <View style={[styles.spread, styles.rates, { borderColor: palette.heroRule }]}>
-        {(['second', 'hour', 'day'] as const).map((unit) => (
-          <View key={unit} style={styles.rate}>
-            <Caption tone="onHero">{t(`pay.${unit}`)}</Caption>
-            <ThemedText variant="titleSmall" tone="onHero">
-              {won(rates[unit], unit === 'second' ? 2 : 0)}
-            </ThemedText>
-          </View>
-        ))}
-      </View>
-      <Caption tone="onHero">{t('pay.spread')}</Caption>
+      <Details
+        onHero
+        of={t('pay.title')}
+        beside={
+          daysToPayday === null ? (
+            <TextLink tone="onHero" {...change} />
+          ) : (
+            <PaydayChip daysLeft={daysToPayday} />
+          )
+        }
+        stepsAt={(now) => payWorking(plan, figures, now)}
+      >
+        {daysToPayday !== null && <TextButton {...change} />}
+      </Details>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, borderRadius: RADIUS.card, padding: PADDING, gap: CARD_GAP },
-  spread: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+  card: {
+    flexGrow: 1,
     justifyContent: 'space-between',
-    alignItems: 'center',
-    columnGap: 12,
-    rowGap: 4,
+    borderRadius: RADIUS.card,
+    padding: CARD_PADDING,
+    gap: 10,
   },
-  lines: { gap: 6 },
-  rates: { borderTopWidth: 1, paddingTop: CARD_GAP },
-  rate: { maxWidth: '100%' },
+  lines: { gap: 6, paddingTop: 2 },
+  total: { flexShrink: 1 },
 });

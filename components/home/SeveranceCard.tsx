@@ -2,98 +2,70 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Counter, StillFigure } from '@/components/counters/Counter';
-import { countdownSize, digitSize } from '@/components/counters/digitSize';
+import { TextButton, TextLink } from '@/components/layouts/Buttons';
 import { Card } from '@/components/layouts/Card';
 import { Notice } from '@/components/layouts/Notice';
+import { Ruled } from '@/components/layouts/Ruled';
 import { Caption, ThemedText } from '@/components/layouts/ThemedText';
-import { CARD_PADDING } from '@/constants/layout';
-import { formatDays } from '@/format/amounts';
-import { formatDay } from '@/format/dates';
 import { severanceHeadline } from '@/format/severance';
-import { usePalette } from '@/hooks/usePalette';
-import type { DayFigures } from '@/payroll/figures';
-import type { Plan } from '@/payroll/plan';
+import { useGoTo } from '@/hooks/useGoTo';
+import { useSeveranceNews } from '@/hooks/useSeveranceNews';
+import { dcBalanceOf, dcStart } from '@/payroll/contributions';
+import { severanceWorking } from '@/payroll/working';
 
-import { AccruingDetails } from './AccruingDetails';
-import { LockedDetails } from './LockedDetails';
-import { UnlockOutlook } from './UnlockOutlook';
+import type { CardProps } from './cardProps';
+import { Details } from './Details';
+import { SeveranceStanding } from './SeveranceStanding';
+import { TaxLine } from './TaxLine';
 
-interface Props {
-  figures: DayFigures;
-  plan: Plan;
-  width: number;
-}
-
-const LARGEST_DIGITS = 56;
-
-function UnderHoursBanner({ keptDays }: { keptDays: number }): ReactElement {
+export function SeveranceCard(props: CardProps): ReactElement {
+  const { figures, plan } = props;
+  const { severance } = figures;
   const { t } = useTranslation();
-  const kept = keptDays > 0 ? ` ${t('severance.kept', { days: formatDays(keptDays) })}` : '';
-  return (
-    <Notice
-      testID="ineligible-banner"
-      title={t('severance.ineligibleTitle')}
-      text={t('severance.ineligible') + kept}
-    />
-  );
-}
-
-export function SeveranceCard({ figures: { day, severance }, plan, width }: Props): ReactElement {
-  const { t } = useTranslation();
-  const { name } = usePalette();
-  const { label, text } = severanceHeadline(severance, plan.advanced);
-  const room = width - 2 * CARD_PADDING - 2;
-  const countdown = (testID: string): ReactElement => (
-    <StillFigure
-      text={text ?? ''}
-      size={countdownSize(room, LARGEST_DIGITS)}
-      tone="severanceDigits"
-      testID={testID}
-    />
-  );
-  const contributions =
-    severance.accrual?.basis === 'contributions' ? severance.accrual.contributions : null;
+  const goTo = useGoTo();
+  const news = useSeveranceNews(figures);
+  const { label } = severanceHeadline(severance, plan.advanced);
+  const isDc = dcStart(plan) !== null;
+  const lacksBalance = isDc && severance.state !== 'prehire' && !dcBalanceOf(plan);
 
   return (
     <Card style={styles.card}>
       <ThemedText variant="labelLarge" tone="quiet">
         {label}
       </ThemedText>
-      {severance.state === 'prehire' && (
-        <>
-          {countdown('prehire-countdown')}
-          <ThemedText>{t('severance.startsOn', { date: formatDay(plan.startDay) })}</ThemedText>
-          {severance.underHours ? <UnderHoursBanner keptDays={0} /> : <UnlockOutlook plan={plan} />}
-        </>
+      <SeveranceStanding {...props} />
+      {plan.advanced.showTaxEstimate && severance.accrual && (
+        <Ruled>
+          <TaxLine accrual={severance.accrual} />
+        </Ruled>
       )}
-      {severance.state === 'ineligible' && <UnderHoursBanner keptDays={severance.countedDays} />}
-      {severance.state === 'locked' && (
-        <>
-          {countdown('severance-days-left')}
-          <LockedDetails
-            plan={plan}
-            percent={severance.percent}
-            sinceSettlement={severance.accrual}
-          />
-        </>
+      {news.length > 0 && <Notice compact kind="info" text={news.join(' ')} />}
+      {lacksBalance && (
+        <Notice
+          compact
+          kind="info"
+          text={t(
+            plan.advanced.dcBalance === null ? 'severance.noBalance' : 'severance.balanceIgnored',
+          )}
+          actions={[
+            {
+              label: t('severance.enterBalance'),
+              onPress: () => goTo('Advanced', { focus: 'dcBalance' }),
+            },
+          ]}
+        />
       )}
-      {severance.state === 'accruing' && (
-        <>
-          <Counter
-            testID="severance-amount"
-            label={label}
-            line={severance.accrual.amount}
-            tone="severanceDigits"
-            size={digitSize(name, severance.accrual.amount.to, room, LARGEST_DIGITS)}
-          />
-          <AccruingDetails plan={plan} day={day} accrual={severance.accrual} />
-        </>
-      )}
-      {contributions && <Caption>{t('severance.noReturns')}</Caption>}
-      {contributions?.balanceIgnored && <Caption>{t('severance.balanceIgnored')}</Caption>}
+      <Details
+        of={t('severance.plainTitle')}
+        beside={<TextLink label={t('screen.Leaving')} onPress={() => goTo('Leaving')} />}
+        stepsAt={(now) => severanceWorking(plan, figures, now)}
+      >
+        {isDc && <Caption>{t('severance.noReturns')}</Caption>}
+        <Caption>{t('severance.onlyIfEntered')}</Caption>
+        <TextButton label={t('screen.Advanced')} onPress={() => goTo('Advanced')} />
+      </Details>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1 } });
+const styles = StyleSheet.create({ card: { flexGrow: 1, gap: 10 } });

@@ -1,33 +1,25 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/layouts/Notice';
-import { formatDifference } from '@/format/amounts';
-import { formatDayRange } from '@/format/dates';
+import { growthLines } from '@/format/growth';
 import { useAmounts } from '@/hooks/useAmounts';
-import type { Growth } from '@/payroll/lastCheck';
+import { periodOn } from '@/payroll/monthPay';
+import { useReady } from '@/stores/saved';
 
-export function SinceLastCheck({ growth }: { growth: Growth[] }): ReactElement {
-  const { t } = useTranslation();
+import type { CardProps } from './cardProps';
+
+export function SinceLastCheck({ plan, figures }: CardProps): ReactElement | null {
   const { won } = useAmounts();
-  const describe = (part: Growth): string => {
-    if (part.kind === 'unlocked') return t('sinceCheck.unlocked');
-    if (part.kind !== 'rollover') {
-      return t(`sinceCheck.${part.kind}`, { amount: formatDifference(part.amount, won) });
-    }
-    const { finished } = part;
-    return t('sinceCheck.rollover', {
-      period: formatDayRange(finished),
-      amount: won(finished.total),
-    });
-  };
+  const growth = useReady(({ data }) => data.checkLog?.growth);
+  const lines = growth ? growthLines(growth, periodOn(plan, figures.period.first - 1), won) : [];
+  if (lines.length === 0) return null;
   return (
     <Notice
+      compact
       kind="info"
       icon="trending-up"
       testID="since-last-check"
-      title={t('sinceCheck.title')}
-      text={growth.map(describe).join('\n')}
+      text={lines.join('\n')}
     />
   );
 }

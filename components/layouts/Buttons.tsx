@@ -1,6 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import { CARD_GAP, RADIUS, TOUCH_TARGET } from '@/constants/layout';
 import type { Tone } from '@/constants/themes';
@@ -8,10 +7,11 @@ import { usePalette } from '@/hooks/usePalette';
 
 import { Glyph, type GlyphName } from './Glyph';
 import { ThemedText } from './ThemedText';
+import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
-  onPress(): void;
+  onPress(): unknown;
   tone?: Tone;
   testID?: string;
 }
@@ -24,13 +24,7 @@ export function TextButton(props: Props & { filled?: boolean }): ReactElement {
     ? { backgroundColor: palette[tone], borderColor: palette[tone] }
     : { borderColor: palette.outline };
   return (
-    <TouchableRipple
-      borderless
-      role="button"
-      testID={testID}
-      onPress={onPress}
-      style={[styles.button, colors]}
-    >
+    <Touchable borderless testID={testID} onPress={onPress} style={[styles.button, colors]}>
       <ThemedText
         variant="titleSmall"
         tone={filled ? 'onPrimary' : tone}
@@ -39,34 +33,73 @@ export function TextButton(props: Props & { filled?: boolean }): ReactElement {
       >
         {label}
       </ThemedText>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 
-export function IconAction(props: Props & { icon: GlyphName }): ReactElement {
-  const { icon, label, onPress, tone = 'onBar', testID } = props;
+export function IconAction(props: Props & { icon: GlyphName; repeats?: boolean }): ReactElement {
+  const { icon, label, onPress, tone = 'onBar', testID, repeats } = props;
   return (
-    <TouchableRipple
+    <Touchable
       borderless
-      role="button"
+      repeats={repeats}
       aria-label={label}
       testID={testID}
       onPress={onPress}
       style={styles.icon}
     >
       <Glyph name={icon} color={usePalette()[tone]} />
-    </TouchableRipple>
+    </Touchable>
   );
 }
 
-/** Buttons of equal width, side by side. */
-export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.row}>{children}</View>;
+/** Words that lead somewhere or, with `expanded`, open something in place. */
+export function TextLink(props: Props & { expanded?: boolean; name?: string }): ReactElement {
+  const { label, name, tone = 'primary', expanded, ...touchable } = props;
+  return (
+    <Touchable
+      borderless
+      repeats={expanded !== undefined}
+      aria-expanded={expanded}
+      aria-label={name}
+      style={styles.link}
+      {...touchable}
+    >
+      <View style={styles.linkContent}>
+        <ThemedText variant="labelLarge" tone={tone} style={styles.linkLabel}>
+          {label}
+        </ThemedText>
+        <Glyph name={chevron(expanded)} color={usePalette()[tone]} size={18} />
+      </View>
+    </Touchable>
+  );
+}
+
+export function chevron(expanded: boolean | undefined): GlyphName {
+  return expanded === undefined ? 'chevron-right' : expanded ? 'chevron-up' : 'chevron-down';
+}
+
+/** Buttons of equal width. */
+export function ButtonRow({
+  stacked,
+  children,
+}: {
+  stacked?: boolean;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View style={stacked ? styles.stack : styles.row}>
+      {Children.map(
+        children,
+        (button) => button && <View style={!stacked && styles.equal}>{button}</View>,
+      )}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: 12,
@@ -82,5 +115,16 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  link: {
+    minWidth: 44,
+    maxWidth: '100%',
+    minHeight: 44,
+    justifyContent: 'center',
+    borderRadius: 4,
+  },
+  linkContent: { flexDirection: 'row', alignItems: 'center' },
+  linkLabel: { flexShrink: 1, fontSize: 14 },
   row: { flexDirection: 'row', gap: CARD_GAP },
+  equal: { flex: 1 },
+  stack: { gap: 8 },
 });

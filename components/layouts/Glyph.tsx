@@ -1,9 +1,10 @@
-import MaterialDesignIcons, {
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons';
 import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
-export type GlyphName = MaterialDesignIconsIconName;
+import CODES from '@/assets/fonts/icons.json';
+
+/** `npm run fonts` adds an icon that the source has begun to name. */
+export type GlyphName = keyof typeof CODES;
 
 interface Props {
   name: GlyphName;
@@ -14,12 +15,14 @@ interface Props {
 /** An icon. It is always decoration: the control or text beside it carries the meaning. */
 export function Glyph({ name, color, size = 24 }: Props): ReactElement {
   return (
-    <MaterialDesignIcons
+    <Text
       aria-hidden
-      name={name}
-      color={color}
-      size={size}
-      style={{ width: size, height: size, lineHeight: size }}
-    />
+      allowFontScaling={false}
+      style={[styles.icon, { color, fontSize: size, width: size, height: size, lineHeight: size }]}
+    >
+      {String.fromCodePoint(CODES[name])}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({ icon: { fontFamily: 'Icons', userSelect: 'none' } });

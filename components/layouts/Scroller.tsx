@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,8 +19,6 @@ interface Props {
   besideDrawer?: boolean;
   /** Content shorter than the screen sits in its middle. */
   centred?: boolean;
-  /** Each new step starts at the top. */
-  step?: string;
   children: ReactNode;
 }
 
@@ -33,15 +31,10 @@ export function Scroller(props: Props): ReactElement {
     maxWidth = MAX_WIDTH.form,
     besideDrawer,
     centred,
-    step,
     children,
   } = props;
   const insets = useSafeAreaInsets();
   const { card, rule } = usePalette();
-  const scroll = useRef<ScrollView>(null);
-  useEffect(() => {
-    if (step) scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [step]);
   const edges = {
     paddingLeft: besideDrawer ? 0 : insets.left,
     paddingRight: insets.right,
@@ -52,7 +45,6 @@ export function Scroller(props: Props): ReactElement {
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
         <ScrollView
-          ref={scroll}
           role="main"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={centred && styles.centred}
@@ -80,5 +72,5 @@ const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center', padding: GUTTER, gap: GUTTER },
   centred: { flexGrow: 1, justifyContent: 'center' },
   footer: { borderTopWidth: 1 },
-  footerColumn: { paddingVertical: 10 },
+  footerColumn: { paddingVertical: 10, gap: 8 },
 });

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { TouchableRipple } from 'react-native-paper';
 
+import { chevron } from '@/components/layouts/Buttons';
 import { Glyph } from '@/components/layouts/Glyph';
+import { Touchable } from '@/components/layouts/Touchable';
 import { usePalette } from '@/hooks/usePalette';
 
 import { RowContent, type RowProps } from './RowContent';
@@ -9,15 +10,20 @@ import { RowContent, type RowProps } from './RowContent';
 interface Props extends RowProps {
   /** Set when the row opens in place, and not on another screen. */
   expanded?: boolean;
-  onPress(): void;
+  testID?: string;
+  onPress(): unknown;
 }
 
-export function LinkRow({ expanded, onPress, ...row }: Props): ReactElement {
+export function LinkRow({ expanded, testID, onPress, ...row }: Props): ReactElement {
   const { quiet } = usePalette();
-  const direction = expanded === undefined ? 'right' : expanded ? 'up' : 'down';
   return (
-    <TouchableRipple role="button" aria-expanded={expanded} onPress={onPress}>
-      <RowContent {...row} after={<Glyph name={`chevron-${direction}`} color={quiet} />} />
-    </TouchableRipple>
+    <Touchable
+      repeats={expanded !== undefined}
+      aria-expanded={expanded}
+      testID={testID}
+      onPress={onPress}
+    >
+      <RowContent {...row} after={<Glyph name={chevron(expanded)} color={quiet} />} />
+    </Touchable>
   );
 }

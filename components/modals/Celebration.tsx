@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,14 +11,14 @@ import { Scroller } from '@/components/layouts/Scroller';
 import { ThemedText } from '@/components/layouts/ThemedText';
 import { GUTTER, PHONE_SHORT_SIDE } from '@/constants/layout';
 import { formatWon } from '@/format/amounts';
-import { formatDay } from '@/format/dates';
-import { milestoneLines } from '@/format/milestones';
+import { datedMilestones } from '@/format/milestones';
 import { useMotion } from '@/hooks/useAccessibility';
 import { useAmounts } from '@/hooks/useAmounts';
 import { useCramped } from '@/hooks/useLayout';
+import { usePalette } from '@/hooks/usePalette';
 import type { Milestone } from '@/models/stored';
 import { spanOn } from '@/payroll/plan';
-import { cards } from '@/services/sharing';
+import { sharing } from '@/services/sharing';
 import { useReady } from '@/stores/saved';
 import { dayAt } from '@/units/days';
 
@@ -45,9 +46,14 @@ export function Celebration({ milestones, onClose }: Props): ReactElement {
   const [withPay, setWithPay] = useState(false);
   const [failed, setFailed] = useState(false);
 
-  function share(): void {
+  const dated = datedMilestones(milestones, hidden);
+  // Two dates give the salary away, so without the pay the card holds only the latest.
+  const offCard = withPay ? [] : dated.slice(0, -1);
+  const { dark } = usePalette();
+
+  async function share(): Promise<void> {
     setFailed(false);
-    if (card.current) cards.share(card.current).catch(() => setFailed(true));
+    if (card.current) await sharing.shareCard(card.current).catch(() => setFailed(true));
   }
 
   const buttons = (
@@ -59,14 +65,14 @@ export function Celebration({ milestones, onClose }: Props): ReactElement {
   return (
     <Overlay label={t('milestone.heading')} onClose={onClose}>
       <View testID="celebration" style={styles.fill}>
+        <StatusBar style={dark ? 'light' : 'dark'} />
         <Scroller centred maxWidth={short ? 760 : 392} footer={buttons}>
           <View style={[styles.parts, short && styles.sideBySide, { marginTop: top }]}>
             <View style={short && styles.wider}>
               <MilestoneCard
                 ref={card}
                 compact={short || cramped}
-                lines={milestoneLines(milestones, hidden)}
-                date={formatDay(day)}
+                milestones={dated.slice(offCard.length)}
                 pay={withPay ? formatWon(monthly) : null}
               />
             </View>
@@ -79,6 +85,11 @@ export function Celebration({ milestones, onClose }: Props): ReactElement {
               >
                 {t('milestone.heading')}
               </ThemedText>
+              {offCard.map(({ lines, date }) => (
+                <ThemedText key={date} style={styles.heading}>
+                  {[...lines, date].join(' · ')}
+                </ThemedText>
+              ))}
               <CheckRow title={t('milestone.includePay')} value={withPay} onChange={setWithPay} />
               {failed && <Notice role="alert" text={t('milestone.shareFailed')} />}
             </View>

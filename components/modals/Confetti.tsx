@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { Animated, Easing, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, Easing, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
 
@@ -18,7 +18,7 @@ export function Confetti(): ReactElement | null {
       toValue: 1,
       duration: FALL_MS,
       easing: Easing.in(Easing.quad),
-      useNativeDriver: true,
+      useNativeDriver: Platform.OS !== 'web',
     };
     Animated.timing(fall, timing).start(() => setLanded(true));
   }, [fall]);

@@ -6,20 +6,22 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import { Glyph } from '@/components/layouts/Glyph';
 import { Inert } from '@/components/layouts/Inert';
 import { ThemedText } from '@/components/layouts/ThemedText';
+import { Touchable } from '@/components/layouts/Touchable';
 import { TOUCH_TARGET } from '@/constants/layout';
 import { usePalette } from '@/hooks/usePalette';
+import { DRAWER_SCREENS } from '@/models/routes';
 
-const ITEMS = [
-  ['Home', 'home-outline'],
-  ['History', 'history'],
-  ['Settings', 'cog-outline'],
-  ['About', 'information-outline'],
-] as const;
+const ICONS = {
+  Home: 'home-outline',
+  History: 'history',
+  Leaving: 'calendar-arrow-right',
+  Settings: 'cog-outline',
+  About: 'information-outline',
+} as const;
 
 export function DrawerMenu({
   state,
@@ -42,21 +44,20 @@ export function DrawerMenu({
         >
           {t('appName')}
         </ThemedText>
-        {ITEMS.map(([name, icon]) => {
+        {DRAWER_SCREENS.map((name) => {
           const active = name === current.name;
           const tone = active ? 'onSoft' : 'onBar';
           return (
-            <TouchableRipple
+            <Touchable
               borderless
               key={name}
-              role="button"
               aria-current={active ? 'page' : undefined}
               accessibilityState={{ selected: active }}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => (active ? navigation.closeDrawer() : navigation.navigate(name))}
               style={[styles.pill, active && { backgroundColor: palette.soft }]}
             >
               <View style={styles.item}>
-                <Glyph name={icon} color={palette[tone]} size={22} />
+                <Glyph name={ICONS[name]} color={palette[tone]} size={22} />
                 <ThemedText
                   variant="labelLarge"
                   tone={tone}
@@ -66,7 +67,7 @@ export function DrawerMenu({
                   {t(`screen.${name}`)}
                 </ThemedText>
               </View>
-            </TouchableRipple>
+            </Touchable>
           );
         })}
       </DrawerContentScrollView>

@@ -1,10 +1,10 @@
-import type { RouteName } from '@/models/routes';
+import type { ScreenName } from '@/models/routes';
 import type { Consent } from '@/models/stored';
 
 /** Every event there is. No property can hold an amount, a date or free text. */
 export type UsageEvent =
   | [name: 'app_opened' | 'onboarding_completed' | 'desk_clock_opened' | 'widget_used']
-  | [name: 'screen_viewed', props: { screen: RouteName }];
+  | [name: 'screen_viewed', props: { screen: ScreenName }];
 
 export interface Analytics {
   track(...event: UsageEvent): void;

@@ -1,0 +1,3 @@
+import { deferred } from '@/components/layouts/deferred';
+
+export const later = deferred(() => import('./laterParts'));

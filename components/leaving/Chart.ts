@@ -1,0 +1,1 @@
+export { CurveChart as Chart } from './CurveChart';

@@ -51,8 +51,6 @@ export function Navigator(): ReactElement {
       }}
       documentTitle={{ formatter: () => t('appName') }}
       onStateChange={ignoreRepeat}
-      // The first number is on screen. A failure shows when a screen asks for its code itself.
-      onReady={() => later.load().catch(() => {})}
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}

@@ -16,6 +16,7 @@ import { paperTheme } from '@/constants/paperTheme';
 import { paletteFor } from '@/constants/themes';
 import { setSystemColors } from '@/services/systemColors';
 import { startApp } from '@/stores/lifecycle';
+import { watchForNewBuilds } from '@/stores/newBuild';
 import { usePrompts } from '@/stores/prompts';
 import { useSaved } from '@/stores/saved';
 
@@ -47,13 +48,20 @@ export function Root(): ReactElement {
 
   // A browser swaps a font in when it arrives; a phone must have it before the first text.
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const canDraw =
-    status !== 'loading' && (fontsLoaded || fontError !== null || Platform.OS === 'web');
+  const fontsSettled = fontsLoaded || fontError !== null;
+  const canDraw = status !== 'loading' && (fontsSettled || Platform.OS === 'web');
 
   useEffect(() => setSystemColors(palette), [palette]);
   useEffect(() => {
     if (canDraw) SplashScreen.hide();
   }, [canDraw]);
+  // Other downloads wait until the first screen has all of its own.
+  useEffect(() => {
+    if (!fontsSettled) return;
+    watchForNewBuilds();
+    // A failure shows when a screen asks for its code itself.
+    later.load().catch(() => {});
+  }, [fontsSettled]);
 
   return (
     <SafeAreaProvider>

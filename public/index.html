@@ -25,6 +25,27 @@
       #root {
         display: flex;
       }
+      #splash {
+        display: grid;
+        margin: auto;
+        color: #6a7f91;
+        font:
+          14px/1.6 system-ui,
+          sans-serif;
+        text-align: center;
+      }
+      #splash b {
+        color: #0088ce;
+        font-size: 32px;
+      }
+      #splash span {
+        font-weight: 600;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: black;
+        }
+      }
       /* The browser's own gap before it would cut the year off in a narrow field. */
       ::-webkit-calendar-picker-indicator {
         margin: 0;
@@ -37,6 +58,9 @@
   </head>
   <body>
     <noscript>Chagok needs JavaScript. 차곡을 사용하려면 자바스크립트를 켜 주세요.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <!-- Shown while the script arrives, which is also time for the browser to find its fonts. -->
+      <p id="splash"><b>차곡</b><span>Chagok</span>₩ 월급과 퇴직금</p>
+    </div>
   </body>
 </html>

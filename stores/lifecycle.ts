@@ -7,7 +7,6 @@ import { widgets } from '@/services/widget';
 import { startClock, useClock, useInFront } from './clock';
 import { watchRotation } from './deskMode';
 import { followClock, followOtherWindows, load, logCheck } from './ledger';
-import { watchForNewBuilds } from './newBuild';
 import { followNotificationPermission } from './preferences';
 import { refreshWidgetsAndAlerts } from './widgetsAndAlerts';
 
@@ -56,7 +55,6 @@ export function startApp(): () => void {
     () => clearTimeout(widgetTimer),
   ];
   void loadAndOpen();
-  watchForNewBuilds();
   // Only at launch: on a mere return, the receiving app may not have read its file yet.
   sharing.clear().catch(() => {});
   return () => stops.forEach((stop) => stop());

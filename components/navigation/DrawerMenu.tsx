@@ -3,9 +3,9 @@ import {
   DrawerContentScrollView,
   useDrawerStatus,
 } from '@react-navigation/drawer';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Glyph } from '@/components/layouts/Glyph';
 import { Inert } from '@/components/layouts/Inert';
@@ -27,12 +27,16 @@ export function DrawerMenu({
   state,
   navigation,
   descriptors,
-}: DrawerContentComponentProps): ReactElement {
+}: DrawerContentComponentProps): ReactElement | null {
   const { t } = useTranslation();
   const palette = usePalette();
   const current = state.routes[state.index]!;
   const permanent = descriptors[current.key]?.options.drawerType === 'permanent';
   const closed = useDrawerStatus() === 'closed' && !permanent;
+  // It is not drawn until it first opens, so that the first number does not wait for it.
+  const [needed, setNeeded] = useState(Platform.OS !== 'web');
+  if (!closed && !needed) setNeeded(true);
+  if (!needed) return null;
   return (
     <Inert when={closed} role="navigation" style={styles.fill}>
       <DrawerContentScrollView>

@@ -11,13 +11,13 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Glyph, type GlyphName } from '@/components/layouts/Glyph';
 import { RepeatGuard } from '@/components/layouts/RepeatGuard';
 import { QuestionDialog } from '@/components/modals/QuestionDialog';
+import { Toast } from '@/components/modals/Toast';
 import { FONT_FILES } from '@/constants/fonts';
 import { paperTheme } from '@/constants/paperTheme';
 import { paletteFor } from '@/constants/themes';
 import { setSystemColors } from '@/services/systemColors';
 import { startApp } from '@/stores/lifecycle';
 import { watchForNewBuilds } from '@/stores/newBuild';
-import { usePrompts } from '@/stores/prompts';
 import { useSaved } from '@/stores/saved';
 
 import { ErrorScreen } from './ErrorScreen';
@@ -28,14 +28,10 @@ import { UpdateScreen } from './UpdateScreen';
 void SplashScreen.preventAutoHideAsync();
 
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
+  // In a browser a ripple costs as much as most screens, so `index.html` shows the press.
+  rippleEffectEnabled: Platform.OS !== 'web',
   icon: ({ name, color, size }) => <Glyph name={name as GlyphName} color={color} size={size} />,
 };
-
-const Toast = later.part('Toast');
-
-function ToastWhenWanted(): ReactElement | false {
-  return usePrompts(({ toast }) => toast !== null) && <Toast />;
-}
 
 export function Root(): ReactElement {
   useEffect(() => startApp(), []);
@@ -72,7 +68,7 @@ export function Root(): ReactElement {
         <RepeatGuard>
           <ErrorBoundary FallbackComponent={ErrorScreen} resetKeys={[status]}>
             {canDraw && (status === 'newer' ? <UpdateScreen /> : <Navigator />)}
-            <ToastWhenWanted />
+            <Toast />
           </ErrorBoundary>
           <QuestionDialog />
         </RepeatGuard>

@@ -1,6 +1,5 @@
 // All that Home's first number does not need.
 export { Celebration } from '@/components/modals/Celebration';
-export { Toast } from '@/components/modals/Toast';
 
 export { AboutScreen } from './AboutScreen';
 export { AbsenceScreen } from './AbsenceScreen';

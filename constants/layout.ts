@@ -12,7 +12,7 @@ export const DRAWER_WIDTH = { sliding: 264, permanent: 184 } as const;
 /** A window narrower than this, measured against its text size, is cramped. */
 export const CRAMPED_UNDER = 310;
 export const TWO_COLUMNS_FROM = 540;
-export const MAX_WIDTH = { form: 560, page: 1040 } as const;
+export const MAX_WIDTH = { form: 560, page: 1280 } as const;
 
 /** A second tap this soon and this near is the same gesture. */
 export const DOUBLE_TAP = { milliseconds: 300, reach: 24 } as const;

@@ -2,7 +2,7 @@ import { DESK_FACES, DIM_CHOICES, type Profile, THEME_CHOICES } from '@/models/s
 import { savePreferences } from '@/stores/preferences';
 import { useReady } from '@/stores/saved';
 
-import { useScreenClock } from './useScreenClock';
+import { useEachMinute } from './useScreenClock';
 
 interface DeskChoices {
   face: Profile['deskFace'];
@@ -38,5 +38,5 @@ function isNight(now: number): boolean {
 
 export function useIsDimmed(): boolean {
   const dim = useReady(({ data }) => data.profile.deskDim);
-  return useScreenClock(({ now }) => dim === 'on' || (dim === 'night' && isNight(now)));
+  return useEachMinute(({ start }) => dim === 'on' || (dim === 'night' && isNight(start)));
 }

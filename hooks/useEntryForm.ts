@@ -111,12 +111,10 @@ export function useEntryForm({ id, draft, asksScope }: EntryTarget): EntryForm {
   }
 
   const actions = useFormActions(form, async (_, finish) => {
-    const pay = await askAboutSalary(form.getValues('pay'), [
-      shown.monthlyAmount,
-      acceptedSalary.current,
-    ]);
+    const typed = form.getValues('pay');
+    const pay = await askAboutSalary(typed, [shown.monthlyAmount, acceptedSalary.current]);
     if (!pay) return;
-    form.setValue('pay', pay);
+    if (pay !== typed) form.setValue('pay', pay);
     const values = fields.read(schema, form.getValues());
     if (!values) return void form.trigger();
     acceptedSalary.current = values.pay.monthlyAmount;

@@ -5,19 +5,17 @@ import type { Plan } from '@/payroll/plan';
 import { useReady } from '@/stores/saved';
 import { type Day, dayAt } from '@/units/days';
 
-import { useScreenClock } from './useScreenClock';
+import { useEachMinute } from './useScreenClock';
 
 export const usePlan = (): Plan => useReady(({ plan }) => plan);
 
-/** The current instant, in steps of some seconds: the caller renders once a step. */
-export function useNow(stepSeconds: number): number {
-  return useScreenClock(({ now }) => now - (now % (stepSeconds * 1000)));
-}
+/** The start of the current minute. */
+export const useMinute = (): number => useEachMinute(({ start }) => start);
 
-export const useToday = (): Day => useScreenClock(({ today }) => today);
+export const useToday = (): Day => useEachMinute(({ today }) => today);
 
 /** Today's 00:00. It also changes in a new time zone. */
-export const useDayStart = (): number => useScreenClock(({ dayStart }) => dayStart);
+export const useDayStart = (): number => useEachMinute(({ dayStart }) => dayStart);
 
 /** Today's figures, worked out again only at midnight, on an edit, or in a new time zone. */
 export function useFigures(): DayFigures {

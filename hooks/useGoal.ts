@@ -1,11 +1,12 @@
-import { useShallow } from 'zustand/react/shallow';
-
 import type { Accrual } from '@/payroll/accrual';
-import { nextGoal } from '@/payroll/goals';
+import { goalAbove, nextGoal } from '@/payroll/goals';
+import { valueAt } from '@/payroll/line';
 
-import { useScreenClock } from './useScreenClock';
+import { useMinute } from './useFigures';
+import { useEachSecond } from './useScreenClock';
 
-/** Renders its caller only when the goal, or the days to it, change. */
+/** The goal moves on at the second that it is reached, and the days to it by the minute. */
 export function useGoal(accrual: Accrual): ReturnType<typeof nextGoal> {
-  return useScreenClock(useShallow(({ now }) => nextGoal(accrual, now)));
+  const goal = useEachSecond((now) => goalAbove(valueAt(accrual.amount, now)));
+  return nextGoal(accrual, useMinute(), goal);
 }

@@ -7,7 +7,7 @@ import { useReady } from '@/stores/saved';
 import { dayAt } from '@/units/days';
 
 import { useDayStart, usePlan, useToday } from './useFigures';
-import { useScreenClock } from './useScreenClock';
+import { useEachMinute } from './useScreenClock';
 
 export function usePhases(): Phase[] {
   const plan = usePlan();
@@ -19,12 +19,12 @@ export function usePhases(): Phase[] {
 /** Renders its caller only when work starts, pauses, ends or changes its rate. */
 export function usePhase(): Phase {
   const phases = usePhases();
-  return useScreenClock(({ now }) => phaseAt(phases, now));
+  return useEachMinute(({ start }) => phaseAt(phases, start));
 }
 
 export function usePhaseWords(phase: Phase): string {
   // Rounded up, so that it never reads 0:00 with time still to go.
-  const minutesLeft = useScreenClock(({ now }) => Math.ceil((phase.until - now) / 60_000));
+  const minutesLeft = useEachMinute(({ start }) => Math.ceil((phase.until - start) / 60_000));
   return phaseWords(usePlan(), useToday(), phase, minutesLeft);
 }
 

@@ -1,7 +1,7 @@
 import { type Day, dayOf } from '@/units/days';
 
 import { anniversariesOf, wholeYearsBetween } from './calendar';
-import { countedBetween, type Plan, spanOn } from './plan';
+import { type Plan, spanOn, tallyOn } from './plan';
 import { days, type Operand, over, times, valueOf } from './sum';
 
 /** What a defined-contribution (DC) pension gained in one service year. */
@@ -51,17 +51,20 @@ export function contributionsOn(plan: Plan, joined: Day, day: Day): Contribution
   const anniversary = anniversariesOf(serviceStart);
   let index = wholeYearsBetween(serviceStart, since);
   let yearStart = anniversary(index);
+  let tally = tallyOn(plan, since);
   let yearLength: number;
   do {
     const yearEnd = anniversary(++index);
     const from = Math.max(yearStart, since);
-    const counted = countedBetween(plan, from, Math.min(yearEnd, day));
+    const reached = tallyOn(plan, Math.max(Math.min(yearEnd, day), from));
+    const counted = reached.days - tally.days;
     yearLength = yearEnd - yearStart;
-    if (counted.days > 0) {
-      const meanWage = counted.wageDays / counted.days;
-      years.push({ from, amount: contribution(meanWage, days(counted.days), yearLength) });
+    if (counted > 0) {
+      const meanWage = (reached.wageDays - tally.wageDays) / counted;
+      years.push({ from, amount: contribution(meanWage, days(counted), yearLength) });
     }
     yearStart = yearEnd;
+    tally = reached;
   } while (yearStart <= day);
 
   return {

@@ -32,17 +32,18 @@ export function withEntryChange(
   return withEntry(entries, fits ? merged : edited);
 }
 
+/** Null while the form changes nothing. */
 export function previewEntry(
   plan: Plan,
   edited: SalaryEntry,
   opened: SalaryEntry | null,
   now: number,
-): Preview {
+): Preview | null {
   const entries = withEntryChange(plan.entries, edited, opened);
-  const changed = entries === plan.entries ? plan : planFrom({ ...plan, entries });
+  if (entries === plan.entries) return null;
   // A moved entry differs from the old one up to the later of their two dates.
   const effective = Math.max(dayOf(edited.effectiveDate), dayOf((opened ?? edited).effectiveDate));
-  return previewChange(plan, changed, effective, now);
+  return previewChange(plan, planFrom({ ...plan, entries }), effective, now);
 }
 
 export function isPayCut(

@@ -22,9 +22,9 @@ const FARTHEST_DAYS = 36_500;
 export function nextGoal(
   accrual: Accrual,
   instant: number,
+  goal: number = goalAbove(valueAt(accrual.amount, instant)),
 ): { goal: number; days: number; day: Day | null } {
   const amount = valueAt(accrual.amount, instant);
-  const goal = goalAbove(amount);
   const days = Math.max(Math.ceil(denoise((goal - amount) / accrual.daily)), 1);
   return { goal, days, day: days > FARTHEST_DAYS ? null : dayAt(instant) + days };
 }

@@ -66,10 +66,12 @@ export function spansWithin({ spans }: Plan, from: Day, to: Day): Span[] {
   return rangesWithin(spans, from, to);
 }
 
+/** All that has counted before a day. */
+export const tallyOn = (plan: Plan, day: Day): Tally => tallyUpTo(spanOn(plan, day), day);
+
 /** The counted days from `from` up to `to`, and the sum of their yearly wages. */
 export function countedBetween(plan: Plan, from: Day, to: Day): Tally {
-  const first = tallyUpTo(spanOn(plan, from), from);
-  const end = Math.max(from, to);
-  const last = tallyUpTo(spanOn(plan, end), end);
+  const first = tallyOn(plan, from);
+  const last = tallyOn(plan, Math.max(from, to));
   return { days: last.days - first.days, wageDays: last.wageDays - first.wageDays };
 }

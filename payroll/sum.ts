@@ -1,6 +1,8 @@
+type Operator = '+' | '−' | '×' | '÷';
+
 /** A result with its operands, so that one formula gives both a figure and its working. */
 export type Sum = { value: number } & (
-  { operator: '+' | '−' | '×' | '÷'; operands: Operand[] } | { unit: 'seconds' | 'hours' | 'days' }
+  { operator: Operator; operands: Operand[] } | { unit: 'seconds' | 'hours' | 'days' }
 );
 
 export type Operand = Sum | number;
@@ -8,16 +10,17 @@ export type Operand = Sum | number;
 export const valueOf = (operand: Operand): number =>
   typeof operand === 'number' ? operand : operand.value;
 
-const APPLY = {
-  '+': (left: number, right: number): number => left + right,
-  '−': (left: number, right: number): number => left - right,
-  '×': (left: number, right: number): number => left * right,
-  '÷': (left: number, right: number): number => left / right,
-};
-
-export function combine(operator: keyof typeof APPLY, operands: Operand[]): Operand {
+export function combine(operator: Operator, operands: Operand[]): Operand {
   if (operands.length < 2) return operands[0] ?? 0;
-  return { operator, operands, value: operands.map(valueOf).reduce(APPLY[operator]) };
+  let value = valueOf(operands[0]!);
+  for (let index = 1; index < operands.length; index++) {
+    const next = valueOf(operands[index]!);
+    if (operator === '+') value += next;
+    else if (operator === '−') value -= next;
+    else if (operator === '×') value *= next;
+    else value /= next;
+  }
+  return { operator, operands, value };
 }
 
 const matters = (operand: Operand): boolean => valueOf(operand) !== 0;

@@ -46,6 +46,27 @@
           background: black;
         }
       }
+      /* A fading background would keep the main thread drawing after every press. */
+      :is(button, [aria-checked]) {
+        transition: none !important;
+      }
+      :is(button, [aria-checked]):active {
+        opacity: 0.6;
+      }
+      .pull-strip {
+        display: flex;
+        overflow: auto hidden;
+        scroll-snap-type: x mandatory;
+        scrollbar-width: none;
+      }
+      .pull-strip > * {
+        scroll-snap-align: start;
+      }
+      /* Holds the room of a ticking number. */
+      [data-shape]::before {
+        content: attr(data-shape);
+        visibility: hidden;
+      }
       /* The browser's own gap before it would cut the year off in a narrow field. */
       ::-webkit-calendar-picker-indicator {
         margin: 0;

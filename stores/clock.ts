@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import { type Day, dayAt, midnight } from '@/units/days';
 
@@ -8,37 +9,49 @@ export function currentInstant(): number {
   return Math.floor(Date.now() / 1000) * 1000;
 }
 
-export interface Moment {
-  now: number;
+export interface Minute {
+  start: number;
   today: Day;
   dayStart: number;
 }
 
-function currentMoment(): Moment {
-  const now = currentInstant();
+function minuteAt(now: number): Minute {
   const today = dayAt(now);
-  return { now, today, dayStart: midnight(today) };
+  return { start: now - (now % 60_000), today, dayStart: midnight(today) };
 }
 
 /** The one clock. It ticks on the second, and not at all in the background. */
-export const useClock = create(currentMoment);
+export const useClock = create(currentInstant);
+
+/** Its minute hand, for all that need not be woken every second. */
+export const useMinuteHand = create(() => minuteAt(currentInstant()));
 
 // An iPad or Mac window that is visible but not focused is "inactive", and still counts.
 export const useInFront = create<boolean>(() => AppState.currentState !== 'background');
+
+function moveMinuteHand(now: number): void {
+  const minute = minuteAt(now);
+  if (!shallow(minute, useMinuteHand.getState())) useMinuteHand.setState(minute, true);
+}
 
 export function startClock(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function tick(): void {
     timer = setTimeout(tick, 1000 - (Date.now() % 1000));
-    useClock.setState(currentMoment(), true);
+    const now = currentInstant();
+    if (now - (now % 60_000) !== useMinuteHand.getState().start) moveMinuteHand(now);
+    useClock.setState(now, true);
   }
 
   function follow(state: string): void {
     const inFront = state !== 'background';
     clearTimeout(timer);
     useInFront.setState(inFront, true);
-    if (inFront) tick();
+    if (!inFront) return;
+    // The time zone may have changed meanwhile.
+    moveMinuteHand(currentInstant());
+    tick();
   }
 
   follow(AppState.currentState);

@@ -49,7 +49,7 @@ export function startApp(): () => void {
   const stops = [
     startClock(),
     watchRotation(),
-    useClock.subscribe(({ now }) => followClock(now)),
+    useClock.subscribe(followClock),
     useInFront.subscribe((inFront) => (inFront ? comeBack() : leave())),
     watchOtherWindows(followOtherWindows),
     () => clearTimeout(widgetTimer),

@@ -19,7 +19,7 @@ interface Toast {
 
 interface Prompts {
   question: (Question & { options: Option[]; answer(index: number): void }) | null;
-  toast: (Toast & { serial: number }) | null;
+  toast: Toast | null;
 }
 
 /** The app's one dialog and one snackbar. */
@@ -53,7 +53,6 @@ export async function tell(message: Question): Promise<void> {
   await choose(message, []);
 }
 
-let toasts = 0;
 let silenced = false;
 
 /** Until the returned function is called. */
@@ -65,6 +64,6 @@ export function silenceToasts(): () => void {
 
 export function toast(text: string | null, action?: Toast['action']): void {
   usePrompts.setState({
-    toast: text === null || silenced ? null : { text, action, serial: ++toasts },
+    toast: text === null || silenced ? null : { text, action },
   });
 }

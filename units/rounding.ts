@@ -3,7 +3,8 @@ const TRUSTED_DECIMALS = 5;
 
 /** Rounds float noise away: 2,499,999.999999994 is 2,500,000. */
 export function denoise(value: number): number {
-  return Number(value.toFixed(TRUSTED_DECIMALS));
+  const whole = Math.trunc(value);
+  return whole + Math.round((value - whole) * 10 ** TRUSTED_DECIMALS) / 10 ** TRUSTED_DECIMALS;
 }
 
 /** Cuts down to a multiple of `step`. */

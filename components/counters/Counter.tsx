@@ -6,7 +6,8 @@ import { useAmounts } from '@/hooks/useAmounts';
 import { type Line, valueAt } from '@/payroll/line';
 
 import { type FigureLook, LiveFigure, StillFigure } from './Figures';
-import { Spoken, SpokenAmount } from './Spoken';
+import { Spoken } from './Spoken';
+import { SpokenAmount } from './SpokenAmount';
 
 interface Props extends FigureLook {
   line: Line;

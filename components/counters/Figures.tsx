@@ -55,10 +55,7 @@ export function LiveFigure({ size, tone, testID, ...live }: FigureLook & LiveTex
   return (
     <Text allowFontScaling={false} testID={testID} style={face(palette, { size, tone, testID })}>
       {before !== '' && <Text style={[styles.sign, small]}>{before}</Text>}
-      <Ticker read={(now) => partsAt(now)[0]} />
-      <Text style={small}>
-        <Ticker read={(now) => partsAt(now)[1]} />
-      </Text>
+      <Ticker partsAt={partsAt} fractionStyle={small} />
       {after !== '' && <Text style={[styles.sign, small]}>{after}</Text>}
     </Text>
   );

@@ -2,11 +2,12 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ThemedText } from '@/components/layouts/ThemedText';
-import { formatNumber, MASK } from '@/format/amounts';
+import { MASK, numberParts } from '@/format/amounts';
 import { useAmounts } from '@/hooks/useAmounts';
 import { type Line, valueAt } from '@/payroll/line';
 
-import { Spoken, SpokenAmount } from './Spoken';
+import { Spoken } from './Spoken';
+import { SpokenAmount } from './SpokenAmount';
 import { Ticker } from './Ticker';
 
 interface Props extends Omit<ComponentProps<typeof ThemedText>, 'children'> {
@@ -18,15 +19,17 @@ interface Props extends Omit<ComponentProps<typeof ThemedText>, 'children'> {
 export function LiveAmount({ label, line, ...text }: Props): ReactElement {
   const { t } = useTranslation();
   const { hidden } = useAmounts();
-  // Looked up once, and not on every tick.
-  const [before, after] = [t('unit.wonBefore'), t('unit.wonAfter')];
   return (
     <SpokenAmount label={label} line={line}>
       <ThemedText variant="titleSmall" maxFontSizeMultiplier={1.3} {...text}>
         {hidden ? (
           MASK
         ) : (
-          <Ticker read={(now) => before + formatNumber(valueAt(line, now)) + after} />
+          <>
+            {t('unit.wonBefore')}
+            <Ticker partsAt={(now) => numberParts(valueAt(line, now), 0)} />
+            {t('unit.wonAfter')}
+          </>
         )}
       </ThemedText>
     </SpokenAmount>
@@ -39,12 +42,11 @@ export function LivePercent({
   decimals,
   ...text
 }: Props & { decimals: number }): ReactElement {
-  const percentAt = (now: number, shown: number): string =>
-    `${formatNumber(valueAt(line, now), shown)}%`;
+  const partsAt = (now: number): [string, string] => numberParts(valueAt(line, now), decimals);
   return (
-    <Spoken read={(now) => `${label}, ${percentAt(now, 0)}`}>
+    <Spoken read={(now) => `${label}, ${partsAt(now)[0]}%`}>
       <ThemedText {...text}>
-        <Ticker read={(now) => percentAt(now, decimals)} />
+        <Ticker partsAt={partsAt} />%
       </ThemedText>
     </Spoken>
   );

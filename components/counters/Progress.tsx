@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/themes';
-import { useNow } from '@/hooks/useFigures';
+import { useMinute } from '@/hooks/useFigures';
 import { usePalette } from '@/hooks/usePalette';
 import { type Line, valueAt } from '@/payroll/line';
 
@@ -36,7 +36,7 @@ export function LiveProgress({
   total = 100,
   ...bar
 }: BarProps & { line: Line; total?: number }): ReactElement {
-  const amount = valueAt(line, useNow(60));
+  const amount = valueAt(line, useMinute());
   return <Progress percent={(amount / total) * 100} {...bar} />;
 }
 

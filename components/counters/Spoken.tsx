@@ -1,47 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { useAmounts } from '@/hooks/useAmounts';
-import { useNow } from '@/hooks/useFigures';
-import { type Line, valueAt } from '@/payroll/line';
+import { useEachSecond } from '@/hooks/useScreenClock';
 
-const SPOKEN_EVERY_SECONDS = 10;
+import { spokenInstant, type SpokenProps } from './spokenProps';
 
 /** Stands in for ticking digits, which a screen reader would read again every second. */
-export function Spoken({
-  read,
-  children,
-}: {
-  read(now: number): string;
-  children: ReactNode;
-}): ReactElement {
+export function Spoken({ read, children }: SpokenProps): ReactElement {
   return (
-    <View
-      accessible
-      // A browser reads the label of an image, but not of plain text.
-      accessibilityRole={Platform.OS === 'web' ? 'image' : 'text'}
-      aria-label={read(useNow(SPOKEN_EVERY_SECONDS))}
-    >
+    <View accessible accessibilityRole="text" aria-label={read(useEachSecond(spokenInstant))}>
       <View aria-hidden>{children}</View>
     </View>
-  );
-}
-
-export function SpokenAmount({
-  label,
-  line,
-  children,
-}: {
-  label: string;
-  line: Line;
-  children: ReactNode;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { hidden, won } = useAmounts();
-  return (
-    <Spoken read={(now) => `${label}, ${hidden ? t('unit.hidden') : won(valueAt(line, now))}`}>
-      {children}
-    </Spoken>
   );
 }

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { useNow } from '@/hooks/useFigures';
+import { useMinute } from '@/hooks/useFigures';
 
 const REACH = 5;
 
 /** Moves its children a few points each minute, against burn-in. */
 export function Drift({ style, children }: ViewProps): ReactElement {
-  const minute = useNow(60) / 60_000;
+  const minute = useMinute() / 60_000;
   // Two unrelated rhythms cover the whole square, where one would wear a line.
   const transform = [
     { translateX: Math.round(REACH * Math.sin(minute * 0.9)) },

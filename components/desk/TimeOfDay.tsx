@@ -5,7 +5,7 @@ import { LINE_HEIGHT, WIDTHS } from '@/components/counters/digitSize';
 import { StillFigure } from '@/components/counters/Figures';
 import type { Tone } from '@/constants/themes';
 import { formatInstant } from '@/format/dates';
-import { useNow } from '@/hooks/useFigures';
+import { useMinute } from '@/hooks/useFigures';
 import { usePalette } from '@/hooks/usePalette';
 
 interface Props {
@@ -33,7 +33,7 @@ export function TimeOfDay({ width, height, tone = 'text' }: Props): ReactElement
     >
       <StillFigure
         testID="desk-time"
-        text={formatInstant(useNow(60), 'time')}
+        text={formatInstant(useMinute(), 'time')}
         size={size}
         tone={tone}
       />

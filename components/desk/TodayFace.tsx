@@ -6,7 +6,7 @@ import { digitSize } from '@/components/counters/digitSize';
 import { formatInstant } from '@/format/dates';
 import { paydayWords } from '@/format/workday';
 import { useAmounts } from '@/hooks/useAmounts';
-import { useNow } from '@/hooks/useFigures';
+import { useMinute } from '@/hooks/useFigures';
 import { usePalette } from '@/hooks/usePalette';
 import { useDaysToPayday, usePhase, usePhases, usePhaseWords } from '@/hooks/useWorkday';
 import type { Phase } from '@/payroll/workday';
@@ -20,7 +20,7 @@ function Standing({ phase, width, height, words }: FaceSize & { phase: Phase }):
   const { hidden, won } = useAmounts();
   const daysToPayday = useDaysToPayday();
   const notes = [
-    formatInstant(useNow(60), 'time'),
+    formatInstant(useMinute(), 'time'),
     phase.rate !== null && !hidden && t('today.rate', { amount: won(phase.rate) }),
     daysToPayday !== null && paydayWords(daysToPayday),
     phase.state === 'spread' && t('desk.noHours'),

@@ -55,16 +55,23 @@ export function Dashboard(): ReactElement {
       <NewBuildNotice />
       {notice && <Notice compact {...notice} />}
       <SinceLastCheck {...card} />
-      <Columns>
-        {pay}
-        {!twoColumns && !notice && today}
-        {severance}
-        {!twoColumns && notice && today}
-        {!twoColumns && hourly}
-      </Columns>
-      {twoColumns && (today || hourly) && (
+      {twoColumns ? (
         <Columns>
-          {today}
+          <>
+            {pay}
+            {hourly}
+          </>
+          <>
+            {severance}
+            {today}
+          </>
+        </Columns>
+      ) : (
+        <Columns>
+          {pay}
+          {!notice && today}
+          {severance}
+          {notice && today}
           {hourly}
         </Columns>
       )}

@@ -6,7 +6,7 @@ import { TextLink } from '@/components/layouts/Buttons';
 import { Caption } from '@/components/layouts/ThemedText';
 import { CARD_GAP, RADIUS } from '@/constants/layout';
 import { formatInstant } from '@/format/dates';
-import { useNow } from '@/hooks/useFigures';
+import { useMinute } from '@/hooks/useFigures';
 import { usePalette } from '@/hooks/usePalette';
 import type { WorkedStep } from '@/payroll/working';
 
@@ -26,7 +26,7 @@ interface Props {
 /** It holds still for a minute at a time, long enough to redo on a calculator. */
 function WorkingNow({ stepsAt }: Pick<Props, 'stepsAt'>): ReactElement {
   const { t } = useTranslation();
-  const now = useNow(60);
+  const now = useMinute();
   return (
     <>
       <Caption>{t('breakdown.asOf', { time: formatInstant(now, 'time') })}</Caption>

@@ -118,8 +118,6 @@ export function PayCard({ figures, plan, width, today, totalIsConverted }: Props
 
 const styles = StyleSheet.create({
   card: {
-    flexGrow: 1,
-    justifyContent: 'space-between',
     borderRadius: RADIUS.card,
     padding: CARD_PADDING,
     gap: 10,

@@ -68,4 +68,4 @@ export function SeveranceCard(props: CardProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, gap: 10 } });
+const styles = StyleSheet.create({ card: { gap: 10 } });

@@ -57,6 +57,6 @@ export function TodayCard({ phase }: { phase: Phase }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-between', paddingTop: 4, paddingBottom: 16, gap: 0 },
+  card: { paddingTop: 4, paddingBottom: 16, gap: 0 },
   amount: { marginTop: -6, marginBottom: 6 },
 });

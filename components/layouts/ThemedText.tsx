@@ -1,30 +1,34 @@
 import type { ReactElement } from 'react';
-import type { TextProps } from 'react-native-paper';
-import { Text } from 'react-native-paper';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
+import { TYPE_SCALE } from '@/constants/paperTheme';
 import type { Tone } from '@/constants/themes';
 import { usePalette } from '@/hooks/usePalette';
 
-type ThemedTextProps = Omit<TextProps<never>, 'ref'> & { tone?: Tone };
+interface Props extends TextProps {
+  variant?: keyof typeof TYPE_SCALE;
+  tone?: Tone;
+}
 
-/** Text in one of the theme's styles and colours. */
+/** Text in one of the theme's styles and colours. Paper's own works its style out on every render. */
 export function ThemedText({
   tone = 'text',
   variant = 'bodyMedium',
   style,
   ...text
-}: ThemedTextProps): ReactElement {
+}: Props): ReactElement {
   const color = usePalette()[tone];
   return (
     <Text
-      variant={variant}
       lineBreakStrategyIOS="hangul-word"
-      style={[{ color }, style]}
+      style={[styles[variant], { color }, style]}
       {...text}
     />
   );
 }
 
-export function Caption(props: ThemedTextProps): ReactElement {
+export function Caption(props: Props): ReactElement {
   return <ThemedText variant="bodySmall" tone="quiet" {...props} />;
 }
+
+const styles = StyleSheet.create(TYPE_SCALE);

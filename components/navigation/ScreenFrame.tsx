@@ -1,13 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { createStore } from 'zustand';
 
 import { Inert } from '@/components/layouts/Inert';
-import { ScreenClock } from '@/hooks/useScreenClock';
+import { RUNNING_CLOCK, ScreenClock, stoppedClock } from '@/hooks/useScreenClock';
 import type { ScreenName } from '@/models/routes';
 import { analytics } from '@/services/analytics';
-import { useClock } from '@/stores/clock';
 import { noteScreenInFront } from '@/stores/deskMode';
 import { cancelQuestion } from '@/stores/prompts';
 
@@ -30,7 +28,7 @@ export function ScreenFrame({
   children,
 }: Props): ReactElement | null {
   const focused = useIsFocused();
-  const clock = useMemo(() => (focused ? useClock : createStore(useClock.getState)), [focused]);
+  const clock = useMemo(() => (focused ? RUNNING_CLOCK : stoppedClock()), [focused]);
   useEffect(() => {
     if (!focused) return;
     noteScreenInFront(name);

@@ -67,7 +67,7 @@ export const home = {
     newPeriod: 'A new pay period has begun.',
   },
   breakdown: {
-    title: 'Working',
+    title: 'How it adds up',
     asOf: 'As of {{time}}. Amounts are cut, never rounded up.',
     monthly: 'Normal monthly pay',
     share: 'Pay from {{from}}',

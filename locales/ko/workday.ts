@@ -12,7 +12,7 @@ export const workday = {
     prehire: '아직 입사 전',
     holiday: '공휴일',
     payday: '월급날 D-{{days}}',
-    paydayNow: '오늘은 월급날이에요!',
+    paydayNow: '오늘은 월급날!',
   },
   workweek: {
     offer: '퇴근과 월급날까지도 세어 드릴까요?',

@@ -44,6 +44,8 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/mark.png', color: BLUE }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BLUE }],
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
+    // Built with Xcode 27, an app without the scene life cycle stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     '@bacons/apple-targets',
   ],
 };

@@ -14,9 +14,13 @@ function receiver(
 
 type Receiver = NonNullable<AndroidConfig.Manifest.ManifestApplication['receiver']>[number];
 
+/** `info` names both its description file and its title in the widget picker. */
 function widget(name: string, info: string): Receiver & { 'meta-data': object[] } {
+  const plain = receiver(name, ['android.appwidget.action.APPWIDGET_UPDATE']);
+  const titled = { ...plain.$, 'android:label': `@string/${info}` };
   return {
-    ...receiver(name, ['android.appwidget.action.APPWIDGET_UPDATE']),
+    ...plain,
+    $: titled,
     'meta-data': [
       { $: { 'android:name': 'android.appwidget.provider', 'android:resource': `@xml/${info}` } },
     ],

@@ -73,6 +73,28 @@ describe('expo prebuild', () => {
     assert.doesNotMatch(read('ios/Chagok/Chagok.entitlements'), /aps-environment/);
   });
 
+  test('iOS uses the scene life cycle', () =>
+    assert.match(
+      read('ios/Chagok/Info.plist'),
+      /UIApplicationSceneManifest[^]*UISceneDelegateClassName/,
+    ));
+
+  test('each Android widget has its own name in both languages, and a preview', () => {
+    const resource = (path) => read(`modules/pay-widget/android/src/main/res/${path}.xml`);
+    const names = ['pay_widget_small', 'pay_widget_medium'].flatMap((widget) => {
+      assert.ok(
+        read('android/app/src/main/AndroidManifest.xml').includes(
+          `android:label="@string/${widget}"`,
+        ),
+      );
+      assert.ok(resource(`xml/${widget}`).includes(`android:previewLayout="@layout/${widget}"`));
+      return ['values', 'values-ko'].map(
+        (folder) => resource(`${folder}/strings`).match(`"${widget}">(.+)<`)[1],
+      );
+    });
+    assert.equal(new Set(names).size, 4);
+  });
+
   test('Android declares receivers that exist, rotates freely and backs nothing up', () => {
     const manifest = read('android/app/src/main/AndroidManifest.xml');
     const kotlin = filesIn('modules', '.kt')

@@ -1,5 +1,12 @@
 import { grouped } from './amounts';
 
+interface Edit {
+  text: string;
+  /** Where the caret is after it. */
+  caret: number;
+  deletedForward?: boolean;
+}
+
 const MOST_DIGITS = 15;
 const digitsOf = (text: string): string => text.replace(/,/g, '');
 
@@ -7,22 +14,24 @@ const digitsOf = (text: string): string => text.replace(/,/g, '');
  * Puts the commas right after one key was pressed, or something deleted, in a well-formed number.
  * Null for any other change, such as a paste, whose grouping must be judged as it stands.
  */
-export function regroup(before: string, after: string): { text: string; caret: number } | null {
+export function regroup(
+  before: string,
+  { text: after, caret, deletedForward }: Edit,
+): { text: string; caret: number } | null {
   const digits = digitsOf(after);
   if (!/^\d*$/.test(digits) || digits.length > MOST_DIGITS) return null;
   if (!/^(\d*|\d{1,3}(,\d{3})+)$/.test(before)) return null;
 
-  const shorter = Math.min(before.length, after.length);
-  let head = 0;
-  while (head < shorter && before[head] === after[head]) head++;
-  let tail = 0;
-  while (tail < shorter - head && before.at(-1 - tail) === after.at(-1 - tail)) tail++;
-  const end = after.length - tail;
-  if (!/^\d?$/.test(after.slice(head, end))) return null;
+  const tail = after.slice(caret);
+  const head = after.slice(0, caret);
+  const kept = before.slice(0, before.length - tail.length);
+  if (!before.endsWith(tail) || !kept.startsWith(head.replace(/\d$/, ''))) return null;
 
   const text = grouped(digits);
-  const rest = digitsOf(after.slice(end));
-  // The caret goes before a comma, so that Backspace there reaches a digit.
-  const restLength = rest.length + Math.floor(rest.length / 3);
+  const rest = digitsOf(tail);
+  // At a comma, the caret goes to the side from which the same key reaches a digit.
+  const restLength = deletedForward
+    ? grouped(rest).length
+    : rest.length + Math.floor(rest.length / 3);
   return { text, caret: Math.max(text.length - restLength, 0) };
 }

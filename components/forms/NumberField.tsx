@@ -25,6 +25,15 @@ interface Props {
 
 const ANY_AMOUNT = fields.won(null);
 
+/** What a change also tells, beyond React Native's types: a phone the first, a browser the rest. */
+interface ChangeDetails {
+  selection?: { end: number };
+  target?: { selectionEnd?: number };
+  /** What was put in, so a paste is known even where it differs by one digit. */
+  data?: string | null;
+  inputType?: string;
+}
+
 /** An amount keeps its commas right while it is edited, and is echoed the Korean way. */
 export function NumberField(props: Props): ReactElement {
   const { name, label, kind, help, alsoEcho, onEdit, onSubmit, ...input } = props;
@@ -39,9 +48,14 @@ export function NumberField(props: Props): ReactElement {
   const echo = won !== null && Number.isSafeInteger(won) ? [formatSpokenWon(won), alsoEcho] : [];
 
   function change({ nativeEvent }: TextInputChangeEvent): void {
-    // A browser tells what was put in, so a paste is known even where it differs by one digit.
-    const pasted = 'data' in nativeEvent && String(nativeEvent.data ?? '').length > 1;
-    const edited = kind === 'won' && !pasted ? regroup(value, nativeEvent.text) : null;
+    const { data, inputType, target, selection: range } = nativeEvent as unknown as ChangeDetails;
+    const caret = range?.end ?? target?.selectionEnd;
+    const edit = {
+      text: nativeEvent.text,
+      caret: caret ?? nativeEvent.text.length,
+      deletedForward: inputType === 'deleteContentForward',
+    };
+    const edited = kind === 'won' && (data?.length ?? 0) <= 1 ? regroup(value, edit) : null;
     const moved = edited && edited.text !== nativeEvent.text && edited.caret < edited.text.length;
     setSelection(moved ? { start: edited.caret, end: edited.caret } : undefined);
     onChange(edited?.text ?? nativeEvent.text);

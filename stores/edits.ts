@@ -35,6 +35,13 @@ export function saveEntry(
 ): Promise<boolean> {
   return editJob((data) => ({
     salaryEntries: withEntryChange(data.salaryEntries, edited, opened),
+    // The notice of a lost first entry asks for this very pay.
+    ...(edited.effectiveDate === data.profile.startDate && {
+      profile: {
+        ...data.profile,
+        losses: data.profile.losses.filter((loss) => loss !== 'firstEntry'),
+      },
+    }),
     ...(advanced && { advancedSettings: { ...data.advancedSettings, ...advanced } }),
   }));
 }

@@ -24,7 +24,7 @@ export function FaceGestures({ onTouch, onTap, onSwipe, children }: Props): Reac
       onResponderGrant={({ nativeEvent }) => void (startX.current = nativeEvent.pageX)}
       onResponderRelease={(event) => {
         // The click that a browser sends after a touch would land on what this one brings up.
-        event.preventDefault();
+        if (event.cancelable) event.preventDefault();
         onTouch();
         const moved = event.nativeEvent.pageX - startX.current;
         if (Math.abs(moved) >= SWIPE_FROM) onSwipe(moved < 0 ? 1 : -1);

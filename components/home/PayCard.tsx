@@ -10,7 +10,7 @@ import { TextButton, TextLink } from '@/components/layouts/Buttons';
 import { LedgerLine } from '@/components/layouts/LedgerLine';
 import { Spread } from '@/components/layouts/Spread';
 import { Caption, ThemedText } from '@/components/layouts/ThemedText';
-import { CARD_PADDING, RADIUS } from '@/constants/layout';
+import { RADIUS } from '@/constants/layout';
 import { formatDayRange } from '@/format/dates';
 import { payNote } from '@/format/pay';
 import { useAmounts } from '@/hooks/useAmounts';
@@ -33,6 +33,7 @@ interface Props extends CardProps {
   totalIsConverted: boolean;
 }
 
+const PADDING = 24;
 const LARGEST_DIGITS = 80;
 
 export function PayCard({ figures, plan, width, today, totalIsConverted }: Props): ReactElement {
@@ -70,7 +71,7 @@ export function PayCard({ figures, plan, width, today, totalIsConverted }: Props
         size={digitSize(
           palette.name,
           sizedFor(period.total),
-          width - 2 * CARD_PADDING,
+          width - 2 * PADDING,
           Math.min(width / 6, LARGEST_DIGITS),
         )}
       />
@@ -119,7 +120,8 @@ export function PayCard({ figures, plan, width, today, totalIsConverted }: Props
 const styles = StyleSheet.create({
   card: {
     borderRadius: RADIUS.card,
-    padding: CARD_PADDING,
+    padding: PADDING,
+    paddingBottom: 20,
     gap: 10,
   },
   lines: { gap: 6, paddingTop: 2 },

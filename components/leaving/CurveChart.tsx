@@ -64,7 +64,7 @@ export function CurveChart({ curve, day, width, height, onPick }: ChartProps): R
       }}
       onResponderRelease={(event) => {
         // The advice above may grow, and a browser's click after the touch would land on it.
-        event.preventDefault();
+        if (event.cancelable) event.preventDefault();
         onPick(dayUnder(event), true);
       }}
       onResponderTerminationRequest={() => !touch.current.dragging}

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useMotion } from '@/hooks/useAccessibility';
 
 import { SMALL } from './digitSize';
-import { FlipRow } from './FlipRow';
 import type { FlipLook } from './flipCards';
 import { FlipMark } from './FlipMark';
+import { FlipRow } from './FlipRow';
 import type { TickerProps } from './Ticker';
 
 export interface LiveText extends Pick<TickerProps, 'partsAt'> {

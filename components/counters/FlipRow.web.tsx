@@ -1,9 +1,9 @@
-import { type CSSProperties, type ReactElement, type Ref, useRef } from 'react';
+import { type CSSProperties, type ReactElement, useRef } from 'react';
 
 import { FONTS } from '@/constants/fonts';
-import { FLIP_CARD } from '@/constants/themes';
 import { useDrawEachSecond, useEachSecond } from '@/hooks/useScreenClock';
 
+import { CardStrip } from './CardStrip';
 import { cardShape, type FlipRowProps, perspectiveFor, piecesOf } from './flipCards';
 import { ISOLATED, setText } from './isolatedText';
 import { turnFlap } from './turnFlap';
@@ -34,7 +34,7 @@ function Cards({
   size,
   color,
 }: FlipRowProps & { shape: string }): ReactElement {
-  const { box, radius, hinge } = cardShape(size);
+  const { box } = cardShape(size);
   const faces = useRef<HTMLDivElement>(null);
   const oldBottoms = useRef<HTMLDivElement>(null);
   const flap = useRef<HTMLDivElement>(null);
@@ -68,55 +68,15 @@ function Cards({
     turnFlap(turning, [tilt(0), tilt(fallen)]);
   });
 
-  const halfBox = { ...box, height: box.height / 2, overflow: 'clip' };
-  const cards: Record<'room' | 'face' | 'top' | 'bottom', CSSProperties> = {
-    room: box,
-    face: {
-      ...box,
-      borderRadius: radius,
-      background: `linear-gradient(${FLIP_CARD.top} 50%, ${FLIP_CARD.bottom} 50%)`,
-    },
-    top: { ...halfBox, borderRadius: `${radius}px ${radius}px 0 0`, background: FLIP_CARD.top },
-    // A line of no height centres the digit on the upper edge.
-    bottom: {
-      ...halfBox,
-      borderRadius: `0 0 ${radius}px ${radius}px`,
-      background: FLIP_CARD.bottom,
-      lineHeight: 0,
-    },
-  };
-  const hingeLine = { outline: `${hinge / 2}px solid ${FLIP_CARD.hinge}`, marginInline: 1 };
-
-  const row = (
-    kind: keyof typeof cards,
-    style?: CSSProperties,
-    ref?: Ref<HTMLDivElement>,
-  ): ReactElement => (
-    <div ref={ref} aria-hidden={kind !== 'face'} style={{ display: 'flex', ...style }}>
-      {piecesOf(shape).map((piece, index) =>
-        piece === '0' ? (
-          <div key={index} style={cards[kind]}>
-            <div />
-            {kind === 'face' && <div style={{ ...hingeLine, marginTop: -box.height / 2 }} />}
-            {kind === 'bottom' && <div style={hingeLine} />}
-          </div>
-        ) : (
-          <div key={index} data-shape={kind === 'face' ? undefined : piece}>
-            {kind === 'face' && <div />}
-          </div>
-        ),
-      )}
-    </div>
-  );
-
+  const strip = { shape, size };
   return (
     <div style={{ ...frame, color, fontSize: size, lineHeight: `${box.height}px` }}>
-      {row('room')}
+      <CardStrip kind="room" {...strip} />
       <div style={ISOLATED}>
-        {row('face', undefined, faces)}
+        <CardStrip ref={faces} kind="face" {...strip} />
         {turns && (
           <>
-            {!halfTurn && row('bottom', { ...unseen, top: '50%' }, oldBottoms)}
+            {!halfTurn && <CardStrip ref={oldBottoms} kind="bottom" style={lower} {...strip} />}
             <div
               ref={flap}
               style={{
@@ -125,8 +85,8 @@ function Cards({
                 transformStyle: halfTurn ? 'flat' : 'preserve-3d',
               }}
             >
-              {row('top', halfTurn ? { visibility: 'hidden' } : side, oldTops)}
-              {!halfTurn && row('bottom', { ...side, transform: 'rotateX(180deg)' }, newBottoms)}
+              <CardStrip ref={oldTops} kind="top" style={halfTurn ? hidden : front} {...strip} />
+              {!halfTurn && <CardStrip ref={newBottoms} kind="bottom" style={back} {...strip} />}
             </div>
           </>
         )}
@@ -147,8 +107,10 @@ const frame: CSSProperties = {
   textAlign: 'center',
   whiteSpace: 'pre',
 };
-const unseen: CSSProperties = { position: 'absolute', visibility: 'hidden' };
-const side: CSSProperties = { ...unseen, backfaceVisibility: 'hidden' };
+const hidden: CSSProperties = { visibility: 'hidden' };
+const lower: CSSProperties = { ...hidden, position: 'absolute', top: '50%' };
+const front: CSSProperties = { ...hidden, position: 'absolute', backfaceVisibility: 'hidden' };
+const back: CSSProperties = { ...front, transform: 'rotateX(180deg)' };
 // The last cards turn most, so the eye stands before those.
 const hinged: CSSProperties = {
   position: 'absolute',

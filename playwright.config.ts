@@ -14,6 +14,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'Asia/Seoul',
+    // Only the offline tests install one.
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
   },
 });

@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import {
   byId,
   launch,
   openFromDrawer,
   press,
+  pressBack,
   setAppState,
   setWindow,
   wait,
@@ -22,8 +23,10 @@ async function setBattery(state) {
   await wait();
 }
 
-async function resize(width, height, orientation) {
+async function resize(width, height, orientation, eventAfter = 0) {
+  phone.orientation = orientation;
   setWindow(width, height);
+  await wait(eventAfter);
   phone.orientationListeners.forEach((listener) => listener({ orientationInfo: { orientation } }));
   await wait(500);
 }
@@ -72,9 +75,8 @@ test('a refusal is shown, and the counters go on', async () => {
 });
 
 test('Back leaves it until the next rotation', async () => {
-  const listen = jest.spyOn(BackHandler, 'addEventListener');
   await launch(SALARIED, LANDSCAPE);
-  act(() => void listen.mock.calls.findLast(([, onBack]) => onBack()));
+  await pressBack();
   expect(byId('desk-clock')).toBeNull();
   await resize(390, 844, 'portrait');
   await resize(844, 390, 'landscape');
@@ -110,4 +112,42 @@ test.each([false, true])('with a screen reader %s, the controls stay', async (re
   await wait(7_000);
   const controls = expect(screen.getByTestId('desk-controls'));
   (reading ? controls : controls.not).toBeVisible();
+});
+
+test.each([360, 900])(
+  'a tablet whose orientation event comes %d ms late still opens it',
+  async (late) => {
+    await launch(SALARIED, [820, 1180]);
+    await resize(1180, 820, 'landscape', late);
+    expect(byId('desk-clock')).not.toBeNull();
+  },
+);
+
+test('Android’s navigation bar hides for it, and comes back', async () => {
+  await launch(SALARIED);
+  await press('Desk clock');
+  expect(phone.navigationBarHidden).toBe(Platform.OS === 'android');
+  await press('Leave the desk clock');
+  expect(phone.navigationBarHidden).toBe(false);
+});
+
+test('a refused lock is asked for again within a minute', async () => {
+  Object.assign(phone, { battery: 'CHARGING', keepAwakeFails: true });
+  await launch(SALARIED, LANDSCAPE);
+  phone.keepAwakeFails = false;
+  await wait(60_000);
+  await wait();
+  expect(awake()).toBe(true);
+});
+
+test.each([
+  ['UNKNOWN', true],
+  ['UNPLUGGED', false],
+])('with the battery %s, Keep on is remembered: %s', async (battery, remembered) => {
+  phone.battery = battery;
+  await launch(SALARIED, LANDSCAPE);
+  await press('Keep on', 'switch');
+  screen.unmount();
+  await launch(null, LANDSCAPE);
+  expect(awake()).toBe(remembered);
 });

@@ -1,10 +1,18 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform, StyleSheet } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { Platform, StatusBar, StyleSheet } from 'react-native';
 
 import { analytics } from '@/services/analytics';
 import { useClock } from '@/stores/clock';
-import { byId, launch, openFromDrawer, press, setAppState, wait } from '@/tests/support/drive';
+import {
+  byId,
+  launch,
+  openFromDrawer,
+  pick,
+  press,
+  setAppState,
+  wait,
+} from '@/tests/support/drive';
 import { phone } from '@/tests/support/phone';
 import { at, SALARIED } from '@/tests/support/samples';
 
@@ -13,13 +21,10 @@ test('a Korean part-timer gets from an empty app to both counters and a widget s
   await launch();
   await press(/시급/, 'radio');
   await press('다음');
-  await press('입사일');
-  act(() =>
-    screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, new Date(2025, 0, 6, 0, 30)),
-  );
+  await pick('입사일', new Date(2025, 0, 6, 0, 30));
   await press('다음');
-  fireEvent.changeText(byId('hourly-wage'), '1만 원');
-  fireEvent.changeText(byId('weekly-hours'), '20');
+  fireEvent(byId('hourly-wage'), 'change', { nativeEvent: { text: '1만 원' } });
+  fireEvent(byId('weekly-hours'), 'change', { nativeEvent: { text: '20' } });
   await press('다음');
   await press('시작하기');
 
@@ -43,11 +48,11 @@ test('digits tick every second, and their spoken label every ten', async () => {
 test('nothing ticks in the background, and the return tells what grew', async () => {
   await launch(SALARIED);
   await setAppState('background');
-  const stoppedAt = useClock.getState().now;
+  const stoppedAt = useClock.getState();
   await wait(3_600_000);
-  expect(useClock.getState().now).toBe(stoppedAt);
+  expect(useClock.getState()).toBe(stoppedAt);
   await setAppState('active');
-  expect(byId('since-last-check')).toHaveTextContent(/Pay \+₩4,032 Severance \+₩335/);
+  expect(byId('since-last-check')).toHaveTextContent(/pay \+₩4,032 · severance \+₩335/);
 });
 
 test.each(['2027-02-01', '2027-01-06T09:00:00'])(
@@ -119,9 +124,11 @@ test.each(['passbook', 'flip'])(
     await wait(33_000);
     expect(byId('celebration')).toBeNull();
     await wait(1_000);
+    expect(screen.UNSAFE_getAllByType(StatusBar).at(-1).props.barStyle).toBe(
+      theme === 'flip' ? 'light-content' : 'dark-content',
+    );
     await press('Make card');
-    expect(phone.shared).toEqual([...phone.files.keys()]);
-    expect(phone.shared).toHaveLength(1);
+    expect(phone.shared.map((uri) => new File(uri).exists)).toEqual([true]);
   },
 );
 
@@ -136,4 +143,19 @@ test('a failed write shows an error, keeps the value, and can be tried again', a
   await press('Try again');
   expect(screen.queryByText(/Could not save|Not saved/)).toBeNull();
   expect(phone.storage.get('sst.profile')).toContain('"hideAmounts":true');
+});
+
+test('the notification switch goes off once its permission is taken back', async () => {
+  await launch({ ...SALARIED, profile: { notifyMilestones: true } });
+  await openFromDrawer('Settings');
+  expect(screen.getByRole('switch', { name: /Milestone/ })).toBeChecked();
+  await setAppState('background');
+  phone.permission = 'denied';
+  await setAppState('active');
+  expect(screen.getByRole('switch', { name: /Milestone/ })).not.toBeChecked();
+});
+
+test('the glow has the offset without which iOS draws none', async () => {
+  await launch({ ...SALARIED, profile: { theme: 'deskclock' } });
+  expect(byId('month-pay')).toHaveStyle({ textShadowOffset: { width: 0, height: 0 } });
 });

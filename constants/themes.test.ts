@@ -1,4 +1,4 @@
-import { FLIP_CARD, PALETTES } from './themes';
+import { FLIP_CARD, NIGHT, PALETTES } from './themes';
 
 function luminance(hex) {
   const [red, green, blue] = [1, 3, 5].map((at) => {
@@ -32,4 +32,12 @@ test.each(Object.values(PALETTES))('all text in $name has AA contrast', (palette
       : []),
   ];
   expect(pairs.filter(([ink, ground]) => contrast(palette[ink], ground) < 4.5)).toEqual([]);
+});
+
+test('the night face is true black, with low red text that still reads', () => {
+  expect(NIGHT.ground).toEqual(['#000000', '#000000']);
+  for (const ink of ['text', 'quiet', 'primary', 'onSoft', 'payDigits', 'severanceDigits']) {
+    expect(contrast(NIGHT[ink], NIGHT.soft)).toBeGreaterThanOrEqual(3);
+    expect(contrast(NIGHT[ink], '#000000')).toBeLessThan(3.5);
+  }
 });

@@ -8,11 +8,18 @@ const partTime = (...steps) => planOf(hourly(...steps));
 const summary = (records) =>
   records.map(({ threshold, silent }) => `${threshold ?? 'year'} ${silent ? 'silent' : 'earned'}`);
 const wait = (plan, records, since, now) =>
-  afterWaiting(plan, records, { since: at(since), now: at(now) }, newId);
+  afterWaiting(
+    plan,
+    records,
+    { onboarded: at('2026-06-01'), since: at(since), now: at(now) },
+    newId,
+  );
+const edited = (plan, records, instant, startMoved = false) =>
+  afterEdit(plan, records, { at: instant, startMoved }, newId);
 const NOON = '2027-01-06T12:00:00';
 
 test('a crossing is found to the second', () => {
-  const records = afterEdit(paid(510_761), [], at(NOON), newId);
+  const records = edited(paid(510_761), [], at(NOON));
   expect(summary(wait(paid(510_761), records, NOON, '2027-01-06T12:00:33'))).toEqual([
     'year silent',
   ]);
@@ -40,19 +47,19 @@ test('a crossing that a later step took back still counts', () => {
 });
 
 test('an edit crosses silently, and arms a silent record again when it goes back', () => {
-  const raised = afterEdit(paid(6e6), [], at(NOON), newId);
+  const raised = edited(paid(6e6), [], at(NOON));
   expect(summary(raised)).toEqual(['year silent', '1000000 silent', '10000000 silent']);
-  expect(summary(afterEdit(paid(3e6), raised, at(NOON), newId))).toHaveLength(2);
+  expect(summary(edited(paid(3e6), raised, at(NOON)))).toHaveLength(2);
 });
 
 test('one that was earned is never armed again', () => {
   const earned = wait(paid(510_761), [], NOON, '2027-01-07');
-  expect(afterEdit(paid(1_000), earned, at('2027-01-07'), newId)).toEqual(earned);
+  expect(edited(paid(1_000), earned, at('2027-01-07'))).toEqual(earned);
 });
 
 test('coming back from under 15 hours does not celebrate the same year again', () => {
   const plan = partTime(['2025-01-06', 20], ['2027-01-06', 14], ['2027-02-01', 20]);
-  const records = afterEdit(plan, [], at(NOON), newId);
+  const records = edited(plan, [], at(NOON));
   expect(summary(wait(plan, records, NOON, '2027-03-01'))).toEqual([
     'year silent',
     '1000000 silent',
@@ -66,4 +73,30 @@ test('a year that ends as a pause begins is celebrated on the return, however of
   expect(wait(plan, duringThePause, '2027-01-20', '2027-02-02')).toMatchObject([
     { kind: 'anniversary', celebrated: false, reachedAt: '2027-01-31T15:00:00.000Z' },
   ]);
+});
+
+test('a clock wrongly set ahead does not use up the real anniversary', () => {
+  const plan = paid(3e6, '2026-03-01');
+  const tooEarly = wait(plan, [], NOON, '2028-01-06').map((record) => ({
+    ...record,
+    celebrated: true,
+  }));
+  const corrected = wait(plan, tooEarly, '2028-01-06', NOON);
+  expect(corrected).toEqual([]);
+  expect(summary(wait(plan, corrected, NOON, '2027-03-02'))).toEqual([
+    'year earned',
+    '1000000 earned',
+  ]);
+});
+
+test('a clock set years back celebrates nothing from before onboarding', () =>
+  expect(summary(wait(paid(3e6), [], '2020-01-01', NOON))).toEqual([
+    'year silent',
+    '1000000 silent',
+  ]));
+
+test('a corrected start date puts a shown anniversary ahead again', () => {
+  const shown = wait(paid(3e6, '2026-01-07'), [], NOON, '2027-01-08');
+  expect(shown).toHaveLength(2);
+  expect(edited(paid(3e6, '2026-07-01'), shown, at('2027-01-08'), true)).toEqual([]);
 });

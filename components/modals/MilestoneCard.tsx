@@ -21,7 +21,12 @@ export function MilestoneCard({ ref, compact, milestones, pay }: Props): ReactEl
   const palette = usePalette();
   const accent = palette.dark ? 'severanceDigits' : 'onHero';
   return (
-    <View ref={ref} collapsable={false} style={[styles.card, { backgroundColor: palette.hero }]}>
+    <View
+      ref={ref}
+      testID="milestone-card"
+      collapsable={false}
+      style={[styles.card, { backgroundColor: palette.hero }]}
+    >
       <View style={[styles.frame, compact && styles.compact, { borderColor: palette.heroRule }]}>
         <Glyph name="party-popper" color={palette[accent]} size={compact ? 40 : 56} />
         {milestones.map(({ lines, date }) => (

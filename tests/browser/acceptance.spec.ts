@@ -141,6 +141,7 @@ test.describe('in a build that has an analytics server', () => {
             { name: 'onboarding_completed', props: {} },
             { name: 'screen_viewed', props: { screen: 'Home' } },
             { name: 'desk_clock_opened', props: {} },
+            { name: 'screen_viewed', props: { screen: 'Home' } },
             { name: 'screen_viewed', props: { screen: 'About' } },
           ],
         },

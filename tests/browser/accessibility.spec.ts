@@ -1,5 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
+import { away, OFFICE } from '@/tests/support/samples';
+
 import { expect, test } from './support/app';
 
 const BUSY = {
@@ -8,6 +10,9 @@ const BUSY = {
     { from: '2025-01-06', wage: 10_000, hours: 20 },
     { from: '2027-03-01', monthly: 2_500_000 },
   ],
+  absences: [away('2026-03-01', '2026-03-31')],
+  workweek: OFFICE,
+  payday: 25,
   advanced: { showTaxEstimate: true, annualBonus: 500_000, interimSettlementDate: '2025-02-01' },
 };
 
@@ -72,15 +77,21 @@ for (const [theme, locale, viewport] of [
       await app.row(say.breakdown.title).click();
       await audit(page);
       await app.id('open-desk-clock').click();
-      await audit(page);
+      for (let face = 0; face < 3; face++) {
+        await audit(page);
+        await page.keyboard.press('ArrowRight');
+      }
       await app.id('desk-exit').click();
       await app.button(say.action.openMenu).click();
       await audit(page);
       await page.keyboard.press('Escape');
-      for (const screen of ['About', 'History']) {
+      for (const screen of ['About', 'Leaving', 'History']) {
         await app.go(screen);
         await audit(page);
       }
+      await app.button(say.absence.add).click();
+      await audit(page);
+      await app.button(say.action.cancel).click();
       await app.button(say.history.add).click();
       await app.fillPay({ hours: 14 });
       await audit(page);
@@ -89,7 +100,7 @@ for (const [theme, locale, viewport] of [
       await app.button(say.discard.confirm).click();
       await app.go('Settings');
       await audit(page);
-      for (const form of ['Employment', 'Advanced']) {
+      for (const form of ['Employment', 'Workweek', 'Advanced']) {
         await app.row(say.screen[form]).click();
         await audit(page);
         await app.button(say.action.cancel).click();

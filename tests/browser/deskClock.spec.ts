@@ -1,4 +1,4 @@
-import { SALARIED } from '@/tests/support/samples';
+import { OFFICE, SALARIED } from '@/tests/support/samples';
 
 import { expect, test } from './support/app';
 
@@ -21,6 +21,8 @@ test('the lock follows the plug and the background, and the indicator is true', 
   await expectAwake(true, /Plugged in/);
   await app.device('dropLocks');
   await expectAwake(false, /Not allowed/);
+  await page.mouse.click(100, 200);
+  await expectAwake(true, /Plugged in/);
   await app.device('plug', false);
   await expectAwake(false, /On battery/);
   await page.getByRole('switch', { name: 'Keep on' }).click();
@@ -64,51 +66,150 @@ test('controls fade and return on a tap, and the face moves only by its drift', 
 for (const [width, height] of [
   [740, 270],
   [568, 320],
+  [620, 610],
+  [1440, 900],
 ]) {
-  test(`at ${width} by ${height} the controls fit below the face`, async ({ app, page }) => {
+  test(`at ${width} by ${height} every face lies between the controls and the status`, async ({
+    app,
+    page,
+  }) => {
     await page.setViewportSize({ width, height });
-    await app.open({ sample: { entries: [{ from: '2026-06-01', monthly: 900_000 }] } });
-    const note = await page.getByText('Jan 1st–Jan 31st').boundingBox();
+    await app.open({
+      path: '/desk',
+      sample: { ...SALARIED, workweek: OFFICE, profile: { theme: 'flip' } },
+    });
     const controls = await app.id('desk-controls').boundingBox();
-    expect(controls.y).toBeGreaterThanOrEqual(note.y + note.height);
-    expect(controls.y + controls.height).toBeLessThanOrEqual(height);
+    await expect(app.id('desk-controls')).toBeInViewport({ ratio: 1 });
+    await expect(app.id('desk-awake')).toBeInViewport({ ratio: 1 });
+    for (const [top, bottom] of [
+      ['desk-time', 'desk-severance'],
+      ['desk-today-pay', 'desk-state'],
+      ['desk-time', 'desk-month-pay'],
+    ]) {
+      const [first, last, status] = await Promise.all(
+        [top, bottom, 'desk-awake'].map((id) => app.id(id).boundingBox()),
+      );
+      expect(first.y).toBeGreaterThanOrEqual(controls.y + controls.height);
+      expect(last.y + last.height).toBeLessThanOrEqual(status.y);
+      await app.id('desk-face').click();
+    }
   });
 }
 
-test('midnight brings a new period and the unlock, with its celebration', async ({ app, page }) => {
+test('the face follows keys and swipes, and is remembered with Dim', async ({ app, page }) => {
+  await app.open({ sample: SALARIED });
+  await page.keyboard.press('ArrowLeft');
+  await expect(app.id('desk-face')).toContainText('Clock');
+  await page.mouse.move(200, 200);
+  await page.mouse.down();
+  await page.mouse.move(400, 210);
+  await page.mouse.up();
+  await app.id('desk-dim').click();
+  for (const theme of ['Automatic', 'Passbook', 'Desk clock', 'Flip'])
+    await app.button(`Theme: ${theme}`).click();
+  await page.reload();
+  await expect(app.id('desk-controls')).toContainText(/Today.*Automatic.*Dim on/);
+});
+
+test('with amounts hidden it ticks in percent', async ({ app, page }) => {
   await app.open({
-    at: '2027-02-28T23:59:59',
-    sample: { entries: [{ from: '2026-03-01', monthly: 3_000_000 }] },
+    at: '2027-01-06T11:00:00',
+    sample: { ...SALARIED, workweek: OFFICE, profile: { hideAmounts: true } },
   });
-  await expect(app.id('desk-severance')).toHaveText('1 day');
+  await expect(app.id('desk-today-pay')).toHaveText('25.000%');
   await page.clock.runFor(1_000);
+  await expect(app.id('desk-today-pay')).toHaveText('25.003%');
+  await expect(app.id('desk-month-pay')).toHaveText('17.60756%');
+  await expect(app.id('desk-clock')).not.toContainText(/₩|days/);
+});
+
+test('a night with an anniversary stays dark, and keeps it for the morning', async ({
+  app,
+  page,
+}) => {
+  const colours = () =>
+    page.evaluate(() =>
+      [...document.querySelectorAll('[data-testid=desk-clock] *')].flatMap((element) => {
+        const { color, backgroundColor } = getComputedStyle(element);
+        return [color, backgroundColor].map((colour) => colour.match(/\d+/g).map(Number));
+      }),
+    );
+  const isDark = async () =>
+    (await colours()).every(([red, green, blue]) => red < 200 && green < 40 && blue < 40);
+  const sample = {
+    entries: [{ from: '2026-03-01', monthly: 3_000_000 }],
+    profile: { deskDim: 'night' },
+  };
+  await app.open({ at: '2027-02-28T21:59:59', sample });
+  await expect(app.id('desk-severance')).toHaveText('1 day');
+  expect(await isDark()).toBe(false);
+  await app.jumpTo('2027-03-01');
+  await expect(app.id('desk-month-pay')).toHaveText('₩0.00');
+  await expect(app.id('desk-severance')).toHaveText('₩3,000,000.00');
+  await app.reopenAt('2027-03-01T06:59:59');
+  await expect(app.id('desk-clock')).toContainText('One full year');
+  expect([await isDark(), await app.id('celebration').count()]).toEqual([true, 0]);
+  await page.clock.runFor(1_000);
+  await expect.poll(isDark).toBe(false);
+  await page.mouse.click(400, 150);
   await expect(app.id('celebration')).toContainText(/One full year.*₩1,000,000/);
   await page.clock.runFor(100);
   await page.keyboard.press('Escape');
   await expect(app.id('celebration')).toHaveCount(0);
-  await expect(app.id('desk-month-pay')).toHaveText('₩0.00');
-  await expect(app.id('desk-severance')).toHaveText('₩3,000,000.00');
+  await expect(app.id('desk-clock')).not.toContainText('One full year');
+});
+
+test('it tells what is owed after a settlement, and retries a failed save', async ({
+  app,
+  page,
+}) => {
+  await app.open({ sample: { ...SALARIED, advanced: { interimSettlementDate: '2026-12-07' } } });
+  await expect(app.id('desk-clock')).toContainText('Since the settlement₩245,235');
+  await page.evaluate(() => {
+    window.setItem = Storage.prototype.setItem;
+    Storage.prototype.setItem = null;
+  });
+  await app.id('desk-dim').click();
+  await page.evaluate(() => void (Storage.prototype.setItem = window.setItem));
+  await app.row('Could not save').click();
+  await expect.poll(() => app.stored('profile')).toMatchObject({ deskDim: 'on' });
+});
+
+test('a mouse shows the controls, hides when idle, and can ask for the full screen', async ({
+  app,
+  page,
+}) => {
+  await app.open({ sample: SALARIED });
+  await page.clock.runFor(7_000);
+  await expect(app.id('desk-clock')).toHaveCSS('cursor', 'none');
+  await page.mouse.move(300, 200);
+  await app.button('Full screen').click();
+  await expect.poll(() => page.evaluate(() => document.fullscreenElement !== null)).toBe(true);
 });
 
 for (const [reducedMotion, flaps] of [
-  ['no-preference', 6],
+  ['no-preference', 2],
   ['reduce', 0],
 ]) {
   test(`with motion set to ${reducedMotion}, flip turns ${flaps} flaps`, async ({ app, page }) => {
     await page.emulateMedia({ reducedMotion });
     await page.addInitScript(() => {
       window.turns = 0;
-      Element.prototype.animate = () => window.turns++;
+      const { animate } = Element.prototype;
+      Element.prototype.animate = function (...motion) {
+        window.turns++;
+        return animate.apply(this, motion);
+      };
     });
     await app.open({
       at: '2027-01-06T12:00:01',
       sample: { ...SALARIED, profile: { theme: 'flip' } },
     });
     await expect(app.id('desk-month-pay')).toHaveText('₩532,259.18');
-    // 532,259.18 to 532,260.30 changes four cards, and 5,873,585.56 to .65 two.
+    // One for the won of month pay, and one for the decimals of severance.
     await page.clock.runFor(1_000);
     await expect(app.id('desk-month-pay')).not.toHaveText('₩532,259.18');
-    expect(await page.evaluate(() => window.turns)).toBe(flaps * 2);
+    expect(await page.evaluate(() => window.turns)).toBe(flaps);
   });
 }
 

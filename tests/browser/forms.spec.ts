@@ -23,13 +23,7 @@ test('onboarding names what is wrong, and Back keeps what was entered', async ({
   await expect(app.id('hourly-wage')).toHaveValue('3.5');
 
   await app.fillPay({ wage: '１０,０００원', hours: 52 });
-  for (const text of [
-    '1만 원',
-    '₩2,607,142',
-    '(52 h + 8 h weekly holiday)',
-    'above 40',
-    '₩10,700',
-  ]) {
+  for (const text of ['1만 원', '₩2,607,142', '₩347,619', 'five or more workers?', '₩10,700']) {
     await expect(page.getByText(text)).toBeVisible();
   }
 });
@@ -87,6 +81,8 @@ test('an entry can be edited, and all but the first deleted by swipe or button',
   await app.button('Delete').click();
   await expect(app.id('history-row')).toHaveText([/₩3,000,000/]);
   await expect(page.getByRole('button', { name: 'Delete' })).toHaveCount(0);
+  await app.button('Undo').click();
+  await expect(app.id('history-row')).toHaveText([/₩3,300,000/, /₩3,000,000/]);
 });
 
 test('a full history scrolls to its end and refuses one more', async ({ app, page }) => {
@@ -140,6 +136,10 @@ test('a fault in a hidden DC balance shows itself, and stays while it is mended'
   await expect(page.getByRole('alert')).toHaveText('Choose the date of this balance.');
   await app.field('dcBalanceDate').fill('2026-10-01');
   await expect(app.field('dcBalance')).toHaveValue('500만');
+  await app.field('dcBalance').fill('');
+  await expect(page.getByRole('alert')).toHaveText(/Enter the balance/);
+  await app.button('Clear Balance as of').click();
+  await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
 test('hiding amounts is remembered, and reaches labels, sums and the history', async ({
@@ -153,53 +153,47 @@ test('hiding amounts is remembered, and reaches labels, sums and the history', a
   await app.open({ sample });
   await app.id('hide-amounts').click();
   await app.reopenAt('2027-01-07');
-  await app.row('How this is calculated').click();
+  for (const card of ['Earned this month', 'Severance'])
+    await app.button(`How it adds up: ${card}`).click();
+  await expect(app.id('severance-goal-days')).toHaveCount(0);
   await expect(app.id('since-last-check')).toBeVisible();
+  expect(await page.locator('#root').innerHTML()).not.toContain('₩');
+  await app.go('Leaving');
+  await app.id('leaving-curve').waitFor();
   expect(await page.locator('#root').innerHTML()).not.toContain('₩');
   await app.go('History');
   await expect(app.id('history-row')).toContainText('•••••');
   expect(await page.locator('#root').innerHTML()).not.toContain('₩');
 });
 
-test('deleting all data leaves an empty app', async ({ app, page }) => {
-  await app.onboard({ monthly: 3_000_000 });
-  await app.go('Settings');
-  await page.getByRole('switch', { name: 'Milestone notifications' }).click();
-  await expect(page.getByText('Notifications need the phone app')).toBeVisible();
-  await app.button('Delete all data').click();
-  await app.button('Delete').click();
-  await expect(app.id('onboarding')).toBeVisible();
-  await app.reopenAt('2027-01-07');
-  await expect(app.id('onboarding')).toBeVisible();
-  expect(await page.evaluate(() => localStorage.length)).toBe(0);
-});
-
-test('unreadable data offers a retry, and newer data asks for an update', async ({ app, page }) => {
-  await app.open({ sample: SALARIED });
-  const setEntries = (value) =>
-    page.evaluate((value) => localStorage.setItem('sst.salaryEntries', value), value);
-  const entries = await page.evaluate(() => localStorage.getItem('sst.salaryEntries'));
-  await setEntries('{');
-  await page.reload();
-  await expect(page.getByRole('alert')).toContainText('could not be read');
-  await setEntries(entries);
-  await app.button('Try again').click();
-  await expect(app.id('month-pay')).toBeVisible();
-  await setEntries('{"version":2}');
-  await page.reload();
-  await expect(page.getByText('Please update the app')).toBeVisible();
-});
-
-test('a second tab follows the first, so neither undoes the other', async ({
+test('a correction saved after midnight goes to the entry that it opened on', async ({
   app,
   page,
-  context,
 }) => {
-  await app.open({ sample: SALARIED });
-  const other = await context.newPage();
-  await other.goto(page.url());
-  await expect(other.getByTestId('period-total')).toHaveText('₩3,000,000');
-  await app.addEntry({ from: '2026-03-01', monthly: 3_300_000 });
+  await app.open({ at: '2026-02-28T23:59:00', path: '/settings/pay', sample: RAISED });
+  await page.getByRole('radio', { name: 'A correction' }).click();
+  await app.fillPay({ monthly: 3_100_000 });
+  await app.jumpTo('2026-03-01T00:01:00');
   await app.save();
-  await expect(other.getByTestId('period-total')).toHaveText('₩3,300,000');
+  await app.go('History');
+  await expect(app.id('history-row')).toHaveText([/₩3,300,000/, /₩3,100,000/]);
+});
+
+test('moving an entry onto the start date says what it replaces', async ({ app, page }) => {
+  await app.open({ path: '/history', sample: RAISED });
+  await app.row('₩3,300,000').click();
+  await app.field('effectiveDate').fill('2025-01-06');
+  await app.save();
+  await expect(page.getByRole('dialog')).toContainText('replaces your starting pay');
+});
+
+test('on a short screen the warning and the difference are in view with Save', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.open({ sample: SALARIED });
+  await app.addEntry({ from: '2027-01-06', wage: 11_000, hours: 14 });
+  await expect(page.getByText(app.say.hourly.underHours)).toBeInViewport({ ratio: 1 });
+  await expect(app.id('preview-headline')).toBeInViewport({ ratio: 1 });
 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
 import { Root } from '@/app/Root';
 
@@ -27,7 +27,7 @@ export async function setAppState(state) {
 }
 
 export async function press(name, role = 'button') {
-  await act(async () => fireEvent.press(screen.getAllByRole(role, { name }).at(-1)));
+  await act(async () => void fireEvent.press(screen.getAllByRole(role, { name }).at(-1)));
   await wait();
 }
 
@@ -40,3 +40,18 @@ export async function openFromDrawer(name) {
 
 /** Ticking digits are hidden from screen readers, so they are looked up among hidden elements. */
 export const byId = (id) => screen.queryByTestId(id, { includeHiddenElements: true });
+
+export async function pressBack() {
+  act(() => void [...phone.backListeners].findLast((listener) => listener()));
+  await wait();
+}
+
+/** Answers the platform's picker behind a field: Android's dialog, or iOS's wheels. */
+export async function pick(field, date) {
+  phone.pickedDate = date;
+  await press(field);
+  if (Platform.OS === 'android') return;
+  const wheels = screen.UNSAFE_root.find(({ type }) => type === 'RNDateTimePicker');
+  fireEvent(wheels, 'change', { nativeEvent: { timestamp: date.getTime() } });
+  await press(/^(Done|완료)$/);
+}

@@ -118,3 +118,7 @@ export function storedPairs(
     JSON.stringify({ version, data: value }),
   ]);
 }
+
+export function pairsOf(fixture: object): [string, string][] {
+  return Object.entries(fixture).map(([key, value]) => [key, JSON.stringify(value)]);
+}

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { expect, test as base } from '@playwright/test';
 
 import { en } from '@/locales/en';
@@ -7,10 +9,12 @@ import { savedData, storedPairs } from '@/tests/support/samples';
 import { installDevices } from './devices';
 
 const NOON = '2027-01-06T12:00:00';
+// Paper's add button asks for a driver that browsers lack. The other is Playwright's own.
+const EXPECTED_WARNINGS = /^Animated: `useNativeDriver`|^Service Worker registration blocked/;
 const inSeoul = (local) => new Date(`${local.length === 10 ? `${local}T00:00:00` : local}+09:00`);
 
 /** The app as a user meets it. Its clock stands still until a test moves it. */
-function driver(page, say) {
+export function driver(page, say) {
   const id = (testId) => page.getByTestId(testId);
   const button = (name) => page.getByRole('button', { name, exact: true }).last();
   const field = (name) => page.getByLabel(say.field[name], { exact: true });
@@ -25,20 +29,23 @@ function driver(page, say) {
       page.evaluate(([name, args]) => window.device[name](...args), [name, args]),
 
     /** An empty app, or one that already holds `sample`. */
-    async open({ at = NOON, sample = null, url = process.env.RELEASE_URL } = {}) {
+    async open({
+      at = NOON,
+      sample = null,
+      url = process.env.RELEASE_URL,
+      path = '',
+      pairs = sample && storedPairs(savedData(sample)),
+    } = {}) {
       await page.clock.install({ time: inSeoul(at).getTime() - 60_000 });
       await page.clock.pauseAt(inSeoul(at));
-      if (sample) {
-        await page.addInitScript(
-          (pairs) => {
-            if (location.protocol === 'about:' || sessionStorage.getItem('seeded')) return;
-            sessionStorage.setItem('seeded', 'yes');
-            for (const [key, value] of pairs) localStorage.setItem(key, value);
-          },
-          storedPairs(savedData(sample)),
-        );
+      if (pairs) {
+        await page.addInitScript((pairs) => {
+          if (location.protocol === 'about:' || sessionStorage.getItem('seeded')) return;
+          sessionStorage.setItem('seeded', 'yes');
+          for (const [key, value] of pairs) localStorage.setItem(key, value);
+        }, pairs);
       }
-      await page.goto(url);
+      await page.goto(url + path);
       await page.getByRole('main').first().waitFor();
     },
 
@@ -65,6 +72,24 @@ function driver(page, say) {
       if (page.viewportSize().width < 768) await button(say.action.openMenu).click();
       await page.getByRole('navigation').getByRole('button', { name: say.screen[screen] }).click();
     },
+
+    /** Picks a file with this content, as far as the question or the refusal. */
+    async offerBackup(content) {
+      const choosing = page.waitForEvent('filechooser');
+      await id('backup-restore').click();
+      await (
+        await choosing
+      ).setFiles({ name: 'a.json', mimeType: 'application/json', buffer: Buffer.from(content) });
+    },
+
+    async downloadBy(control) {
+      const downloading = page.waitForEvent('download');
+      await control.click();
+      return readFile(await (await downloading).path());
+    },
+
+    stored: (key) =>
+      page.evaluate((key) => JSON.parse(localStorage.getItem(`sst.${key}`))?.data, key),
 
     async save() {
       await button(say.action.save).click();
@@ -116,7 +141,8 @@ export const test = base.extend({
   app: async ({ page, locale }, provide) => {
     const complaints = [];
     page.on('console', (message) => {
-      if (['warning', 'error'].includes(message.type())) complaints.push(message.text());
+      if (['warning', 'error'].includes(message.type()) && !EXPECTED_WARNINGS.test(message.text()))
+        complaints.push(`${message.text()} (${message.location().url})`);
     });
     page.on('pageerror', (error) => complaints.push(error.message));
     page.on('request', (request) => {

@@ -4,14 +4,14 @@ import { resolve } from 'node:path';
 
 import { serveFolder } from '@/scripts/serve';
 
-const WITH_ANALYTICS = '.cache/web-with-analytics';
+export const OTHER_BUILD = '.cache/web-with-analytics';
 
 /** Serves the release build, and a second one that has somewhere to send events. */
 export default async function serveBuilds() {
   // Metro's cache, which keeps inlined settings, lives in the temporary folder.
   const ownCache = resolve('.cache/metro-with-analytics');
   mkdirSync(ownCache, { recursive: true });
-  execSync(`npm run expo -- export --platform web --output-dir ${WITH_ANALYTICS}`, {
+  execSync(`npm run export:web -- --output-dir ${OTHER_BUILD}`, {
     env: {
       ...process.env,
       TMPDIR: ownCache,
@@ -22,10 +22,8 @@ export default async function serveBuilds() {
       EXPO_PUBLIC_ANALYTICS_RETENTION_DAYS: '90',
     },
   });
-  const [release, analytics] = await Promise.all([
-    serveFolder('dist'),
-    serveFolder(WITH_ANALYTICS),
-  ]);
+  execSync(`npx tsx scripts/finishWeb.ts ${OTHER_BUILD}`);
+  const [release, analytics] = await Promise.all([serveFolder('dist'), serveFolder(OTHER_BUILD)]);
   Object.assign(process.env, { RELEASE_URL: release.url, ANALYTICS_URL: analytics.url });
   return () => [release, analytics].forEach((server) => server.close());
 }

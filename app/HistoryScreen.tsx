@@ -12,6 +12,7 @@ import { RecordRow } from '@/components/lists/RecordRow';
 import { Header } from '@/components/navigation/Header';
 import { GUTTER } from '@/constants/layout';
 import { useGoTo } from '@/hooks/useGoTo';
+import { useGrowingList } from '@/hooks/useGrowingList';
 import { useHistory } from '@/hooks/useHistory';
 import { useLayout } from '@/hooks/useLayout';
 import { usePalette } from '@/hooks/usePalette';
@@ -21,6 +22,7 @@ const CLEAR_OF_BUTTON = 96;
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const { rows, open, remove } = useHistory();
+  const list = useGrowingList(rows);
   const goTo = useGoTo();
   const { listWidth } = useLayout();
   const { bottom, right } = useSafeAreaInsets();
@@ -30,9 +32,9 @@ export function HistoryScreen(): ReactElement {
       <Header title={t('screen.History')} />
       <FlatList
         role="main"
-        data={rows}
+        {...list}
         keyExtractor={({ record }) => record.id}
-        windowSize={2}
+        windowSize={7}
         contentContainerStyle={[
           styles.list,
           { width: listWidth, paddingBottom: bottom + CLEAR_OF_BUTTON },

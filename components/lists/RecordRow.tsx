@@ -43,8 +43,11 @@ export const RecordRow = memo(function RecordRow({
       testID="history-row"
       style={[styles.card, border, { width, backgroundColor: palette.card }]}
     >
-      <Touchable onPress={() => onEdit(record)} style={styles.fill}>
-        <View style={stacked ? styles.stacked : styles.entry}>
+      <Touchable
+        onPress={() => onEdit(record)}
+        style={[styles.fill, stacked ? styles.stacked : styles.entry]}
+      >
+        <>
           <View style={!stacked && [styles.date, { borderColor: palette.rule }]}>
             <Caption maxFontSizeMultiplier={1.5}>{partsOf(day).year}</Caption>
             <ThemedText variant="titleSmall" maxFontSizeMultiplier={1.5}>
@@ -71,7 +74,7 @@ export const RecordRow = memo(function RecordRow({
               </View>
             )}
           </View>
-        </View>
+        </>
       </Touchable>
       {!first && (
         <IconAction

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Glyph } from '@/components/layouts/Glyph';
@@ -19,8 +19,10 @@ const PULL = 88;
 export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
   const { error, card } = usePalette();
   const asking = useRef(false);
+  const [moved, setMoved] = useState(false);
 
   async function onPull(distance: number, pushBack: () => void): Promise<void> {
+    setMoved(distance > 0);
     const pulled = distance >= PULL - 2;
     if (pulled === asking.current) return;
     asking.current = pulled;
@@ -33,7 +35,7 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
     <PullStrip onPull={onPull}>
       {children}
       <View style={[styles.bin, { backgroundColor: error }]}>
-        <Glyph name="trash-can" color={card} />
+        {moved && <Glyph name="trash-can" color={card} />}
       </View>
     </PullStrip>
   );

@@ -11,7 +11,8 @@ export const WIDE_WINDOW = 768;
 export const DRAWER_WIDTH = { sliding: 264, permanent: 184 } as const;
 /** A window narrower than this, measured against its text size, is cramped. */
 export const CRAMPED_UNDER = 310;
-export const TWO_COLUMNS_FROM = 540;
+/** An upright tablet has less, and reads better as one large column. */
+export const TWO_COLUMNS_FROM = 620;
 export const MAX_WIDTH = { form: 560, page: 1280 } as const;
 
 /** A second tap this soon and this near is the same gesture. */

@@ -2,7 +2,8 @@ import { useMemo, useState } from 'react';
 import type { FlatListProps } from 'react-native';
 
 const BATCH = 10;
-const SCREENS_AHEAD = 2;
+/** At first, only enough that no blank room shows beneath the last row. */
+const SCREENS_AHEAD = { onceScrolled: 2, atFirst: 0.15 };
 
 type ListProps<Row> = Pick<
   FlatListProps<Row>,
@@ -20,6 +21,6 @@ export function useGrowingList<Row>(rows: Row[]): ListProps<Row> {
     data: useMemo(() => rows.slice(0, count), [rows, count]),
     onScroll: () => setScrolled(true),
     onEndReached: () => count < rows.length && setCount(count + BATCH),
-    onEndReachedThreshold: scrolled ? SCREENS_AHEAD : 0.01,
+    onEndReachedThreshold: SCREENS_AHEAD[scrolled ? 'onceScrolled' : 'atFirst'],
   };
 }

@@ -56,16 +56,18 @@ export function Dashboard(): ReactElement {
       {notice && <Notice compact {...notice} />}
       <SinceLastCheck {...card} />
       {twoColumns ? (
-        <Columns>
-          <>
+        <>
+          <Columns>
             {pay}
-            {hourly}
-          </>
-          <>
             {severance}
-            {today}
-          </>
-        </Columns>
+          </Columns>
+          {(today || hourly) && (
+            <Columns>
+              {hourly}
+              {today}
+            </Columns>
+          )}
+        </>
       ) : (
         <Columns>
           {pay}

@@ -67,7 +67,7 @@ export const CurveDrawing = memo(function CurveDrawing({
         <G key={amount}>
           <Line x1={0} x2={width} y1={y(amount)} y2={y(amount)} stroke={palette.rule} />
           <Text
-            x={y(amount) > floor / 2 ? width : 0}
+            x={y(amount) > floor / 2 ? width : x(from) + 6}
             y={y(amount) - 4}
             textAnchor={y(amount) > floor / 2 ? 'end' : 'start'}
             {...label}

@@ -40,6 +40,8 @@ test('the history keeps its place across an edit', async ({ app, page }) => {
   await app.open({ sample: { entries: longHistory(40) } });
   await page.clock.resume();
   await app.go('History');
+  await app.id('history-row').first().hover();
+  await page.mouse.wheel(0, 300);
   await app.row('₩2,125,000').click();
   await app.fillPay({ monthly: 2_125_001 });
   await app.save();

@@ -34,9 +34,11 @@ export function CardStrip({ kind, shape, size, style, ref }: Props): ReactElemen
     },
   };
   const hingeLine = { outline: `${hinge / 2}px solid ${FLIP_CARD.hinge}`, marginInline: 1 };
+  // Left to itself, a comma would stretch a strip of halves and move the axis that it turns on.
+  const { height } = cards[kind];
 
   return (
-    <div ref={ref} aria-hidden={kind !== 'face'} style={{ display: 'flex', ...style }}>
+    <div ref={ref} aria-hidden={kind !== 'face'} style={{ display: 'flex', height, ...style }}>
       {piecesOf(shape).map((piece, index) =>
         piece === '0' ? (
           <div key={index} style={cards[kind]}>

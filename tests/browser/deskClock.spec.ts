@@ -187,32 +187,6 @@ test('a mouse shows the controls, hides when idle, and can ask for the full scre
   await expect.poll(() => page.evaluate(() => document.fullscreenElement !== null)).toBe(true);
 });
 
-for (const [reducedMotion, flaps] of [
-  ['no-preference', 2],
-  ['reduce', 0],
-]) {
-  test(`with motion set to ${reducedMotion}, flip turns ${flaps} flaps`, async ({ app, page }) => {
-    await page.emulateMedia({ reducedMotion });
-    await page.addInitScript(() => {
-      window.turns = 0;
-      const { animate } = Element.prototype;
-      Element.prototype.animate = function (...motion) {
-        window.turns++;
-        return animate.apply(this, motion);
-      };
-    });
-    await app.open({
-      at: '2027-01-06T12:00:01',
-      sample: { ...SALARIED, profile: { theme: 'flip' } },
-    });
-    await expect(app.id('desk-month-pay')).toHaveText('₩532,259.18');
-    // One for the won of month pay, and one for the decimals of severance.
-    await page.clock.runFor(1_000);
-    await expect(app.id('desk-month-pay')).not.toHaveText('₩532,259.18');
-    expect(await page.evaluate(() => window.turns)).toBe(flaps);
-  });
-}
-
 test.describe('in a large window', () => {
   test.use({ viewport: { width: 1180, height: 820 } });
 

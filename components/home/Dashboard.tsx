@@ -58,15 +58,16 @@ export function Dashboard(): ReactElement {
       {twoColumns ? (
         <>
           <Columns>
-            {pay}
-            {severance}
-          </Columns>
-          {(today || hourly) && (
-            <Columns>
+            <>
+              {pay}
               {hourly}
-              {today}
-            </Columns>
-          )}
+            </>
+            <>
+              {severance}
+              {hourly && today}
+            </>
+          </Columns>
+          {!hourly && today}
         </>
       ) : (
         <Columns>

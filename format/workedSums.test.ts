@@ -5,7 +5,7 @@ import { valueAt } from '@/payroll/line';
 import { valueOf } from '@/payroll/sum';
 import { payWorking, severanceWorking } from '@/payroll/working';
 import { life, SEEDED } from '@/tests/support/arbitraries';
-import { at, planOf } from '@/tests/support/samples';
+import { at, away, planOf, SALARIED } from '@/tests/support/samples';
 import { dayAt } from '@/units/days';
 
 import { formatWon } from './amounts';
@@ -56,6 +56,16 @@ test('the working ends at what the counters show', () =>
     }),
     SEEDED,
   ));
+
+test('a result keeps its listed digits where the next line uses it', () => {
+  const { steps } = workingOf(
+    { ...SALARIED, absences: [away('2026-12-01', null)] },
+    at('2027-01-08'),
+  );
+  const lines = workedLines(steps, false);
+  const pay = lines.findIndex(({ value }) => value === '₩5,322,580.64');
+  expect(lines[pay + 1].note).toMatch(/^5,322,580\.64\d* ÷/);
+});
 
 test('a DC balance is named in the first year too', () => {
   const advanced = { pensionType: 'DC', dcBalance: 1_234_567, dcBalanceDate: '2026-12-01' };

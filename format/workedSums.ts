@@ -23,20 +23,21 @@ interface Printed {
 
 type Rounding = (value: number) => string;
 
-const FEWEST_DECIMALS = 2;
+const LISTED_DECIMALS = 2;
 const MOST_DECIMALS = 9;
 const DAY_COUNTS: WorkedStep['name'][] = ['serviceDays', 'daysLeft'];
 
-/** Shortest first. Rounding up is for a result that lies exactly on a printed digit. */
-const ROUNDINGS = Array.from({ length: MOST_DECIMALS - FEWEST_DECIMALS + 1 }).flatMap(
-  (_, extra): Rounding[] => {
-    const decimals = FEWEST_DECIMALS + extra;
-    return [
-      (value) => value.toFixed(decimals),
-      (value) => (value + 0.499 / 10 ** decimals).toFixed(decimals),
-    ];
-  },
-);
+/**
+ * Shortest first, beginning as a result is listed, so that 0.646 is never 0.64 there and 0.65 here.
+ * Rounding up is for a result that lies exactly on a printed digit.
+ */
+const ROUNDINGS: Rounding[] = [(value) => cutDigits(value, LISTED_DECIMALS).join('.')];
+for (let decimals = LISTED_DECIMALS + 1; decimals <= MOST_DECIMALS; decimals++) {
+  ROUNDINGS.push(
+    (value) => value.toFixed(decimals),
+    (value) => (value + 0.499 / 10 ** decimals).toFixed(decimals),
+  );
+}
 
 function printNumber(digits: string): Printed {
   const [whole = '', fraction = ''] = digits.split('.');

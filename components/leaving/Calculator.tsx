@@ -13,6 +13,7 @@ import { AdviceList } from './AdviceList';
 import { Chart } from './Chart';
 import { CurveLegend } from './CurveLegend';
 import { DayStepper } from './DayStepper';
+import { NothingOwed } from './NothingOwed';
 import { Outcome } from './Outcome';
 import { PayoutCheck } from './PayoutCheck';
 import { Statement } from './Statement';
@@ -37,6 +38,7 @@ export function Calculator({ stated, payslips }: Props): ReactElement {
           <>
             <Outcome leaving={live} width={width} settled={!dragging} />
             {payslips !== null && settled.accrual?.wage && <Caption>{t('payout.inUse')}</Caption>}
+            {!settled.accrual && <NothingOwed lastDay={settled.lastDay} />}
             <AdviceList advice={advice} stale={dragging} onPick={pick} />
             <View style={{ height }}>
               <Chart curve={curve} day={live.lastDay} width={width} height={height} onPick={pick} />

@@ -6,14 +6,12 @@ import { OrdinaryLine } from '@/components/home/OrdinaryLine';
 import { Working } from '@/components/home/Working';
 import { TextLink } from '@/components/layouts/Buttons';
 import { LedgerLine } from '@/components/layouts/LedgerLine';
-import { Notice } from '@/components/layouts/Notice';
 import { Caption } from '@/components/layouts/ThemedText';
 import { PAYOUT, RETIREMENT_TAX } from '@/constants/law';
 import { formatDays, formatRoundWon } from '@/format/amounts';
 import { formatDay } from '@/format/dates';
-import { nothingOwedWords } from '@/format/leaving';
 import { useAmounts } from '@/hooks/useAmounts';
-import { usePlan, useToday } from '@/hooks/useFigures';
+import { usePlan } from '@/hooks/useFigures';
 import { type Leaving, serviceDaysBy } from '@/payroll/leaving';
 import { valueOf } from '@/payroll/sum';
 import { accrualWorking } from '@/payroll/working';
@@ -22,7 +20,6 @@ export const Statement = memo(function Statement({ leaving }: { leaving: Leaving
   const { lastDay, accrual, owed, tax, afterTax, dueDay, intoIrp } = leaving;
   const { t } = useTranslation();
   const plan = usePlan();
-  const today = useToday();
   const { hidden, won } = useAmounts();
   const [open, setOpen] = useState(false);
   const line = (
@@ -34,7 +31,6 @@ export const Statement = memo(function Statement({ leaving }: { leaving: Leaving
       {line('lastDay', formatDay(lastDay, 'dateWithWeekday'))}
       {line('leavingDay', formatDay(lastDay + 1))}
       {line('serviceDays', formatDays(serviceDaysBy(plan, lastDay)))}
-      {!accrual && <Notice text={nothingOwedWords(plan, lastDay, today)} />}
       {accrual && tax && (
         <>
           {accrual.wage && line('averageWage', won(valueOf(accrual.wage.daily), 2))}

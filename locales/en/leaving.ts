@@ -19,7 +19,7 @@ export const leaving = {
     irp: 'Above {{amount}} and under age {{age}}, it goes into an IRP account and the tax is deferred.',
     tooShort: 'Nothing is owed: your service is under a year.',
     tooFewHours: 'Nothing is owed: too few of your days are at 15 hours a week or more.',
-    owedFrom: 'Work through {{date}} and it is.',
+    owedFrom: 'Work through {{date}} to qualify.',
     never: 'On the hours that you entered, none will be.',
     disclaimer:
       'These are estimates, with tax for reference only. Nothing on this screen is saved.',

@@ -17,7 +17,7 @@ import { useScreenAwake } from '@/hooks/useScreenAwake';
 
 import { ClockFace } from './ClockFace';
 import { CountersFace } from './CountersFace';
-import { DeskControls } from './DeskControls';
+import { DeskControls, secondRowHeight } from './DeskControls';
 import { DeskStatus, STATUS_HEIGHT } from './DeskStatus';
 import { DeskText } from './DeskText';
 import { Drift } from './Drift';
@@ -51,7 +51,9 @@ export function DeskClock({ onExit, onCelebrate }: Props): ReactElement {
   const top = Math.max(insets.top, MARGIN.end);
   const bottom = Math.max(insets.bottom, MARGIN.end);
   const taken = top + TOUCH_TARGET + messages.length * MESSAGE_HEIGHT + STATUS_HEIGHT + bottom;
-  const size = faceSize(width - 2 * side, height - taken);
+  // Only an upright face has the height to spare.
+  const secondRow = height > width ? secondRowHeight(width - 2 * side) : 0;
+  const size = faceSize(width - 2 * side, height - taken - secondRow);
   const Face = FACES[face];
 
   function onTouch(): void {
@@ -73,7 +75,7 @@ export function DeskClock({ onExit, onCelebrate }: Props): ReactElement {
     >
       <FaceGestures onTouch={onTouch} onTap={onTap} onSwipe={turnFace}>
         <Drift style={{ flex: 1, marginHorizontal: side, marginTop: top, marginBottom: bottom }}>
-          <View style={styles.band}>
+          <View style={[styles.band, { marginBottom: secondRow }]}>
             <View style={styles.date}>
               {!shown && (
                 <DeskText size={size.words * 1.1}>{formatDay(today, 'weekdayDate')}</DeskText>

@@ -29,6 +29,15 @@ interface Control {
   act(): void;
 }
 
+const CONTROL = { width: 76, gap: 4 };
+const MOST_CONTROLS = 6;
+
+/** What a second row of controls takes, in a band too narrow for one. */
+export function secondRowHeight(bandWidth: number): number {
+  const oneRow = MOST_CONTROLS * (CONTROL.width + CONTROL.gap) + TOUCH_TARGET;
+  return bandWidth < oneRow ? TOUCH_TARGET + CONTROL.gap : 0;
+}
+
 /** When faded they keep their place, so that a keyboard can reach them. */
 export function DeskControls({ shown, awake, onTouch }: Props): ReactElement {
   const { t } = useTranslation();
@@ -111,12 +120,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    gap: 4,
+    gap: CONTROL.gap,
   },
   faded: { opacity: 0, pointerEvents: 'none' },
   control: {
     flexGrow: 1,
-    flexBasis: 76,
+    flexBasis: CONTROL.width,
     maxWidth: 116,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',

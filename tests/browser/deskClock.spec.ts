@@ -66,6 +66,7 @@ test('controls fade and return on a tap, and the face moves only by its drift', 
 for (const [width, height] of [
   [740, 270],
   [568, 320],
+  [320, 568],
   [620, 610],
   [1440, 900],
 ]) {

@@ -3,7 +3,7 @@ export const home = {
     title: 'Earned this month',
     progress: 'Through the month',
     total: 'Period total',
-    spread: 'It grows evenly, nights and weekends too.',
+    spread: 'It grows evenly, around the clock.',
     change: 'Change pay',
   },
   severance: {

@@ -12,7 +12,7 @@ export const workday = {
     prehire: 'Not started yet',
     holiday: 'Public holiday',
     payday: 'Payday D-{{days}}',
-    paydayNow: 'It’s payday!',
+    paydayNow: 'Payday!',
   },
   workweek: {
     offer: 'Count down to clocking out and to payday too?',

@@ -26,7 +26,7 @@ test('an office day, set up with Save alone, and on to payday', async ({ app, pa
     await expect(app.id('today-state')).toContainText(state);
   }
   await app.reopenAt('2027-02-25');
-  await expect(app.id('payday-countdown')).toHaveText('It’s payday!');
+  await expect(app.id('payday-countdown')).toHaveText('Payday!');
   await expect(app.id('severance-amount')).toBeInViewport({ ratio: 1 });
 
   await app.id('today-state').click();

@@ -98,7 +98,7 @@ export const monthlyPay = v.object({
   underFifteenHours: flag,
 });
 
-export const hourlyPay = v.object({
+const hourlyPay = v.object({
   monthlyAmount: unset,
   hourlyWage: wage,
   weeklyHours: between(limits.MIN_WEEKLY_HOURS, limits.MAX_WEEKLY_HOURS),

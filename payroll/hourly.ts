@@ -5,7 +5,7 @@ import { hours, type Operand, over, plus, times, valueOf } from './sum';
 
 type Hours = Pick<HourlyPay, 'weeklyHours' | 'daysPerWeek' | 'nightHours'>;
 
-export const HOURLY_PARTS = ['base', 'holiday', 'overtime', 'night'] as const;
+const HOURLY_PARTS = ['base', 'holiday', 'overtime', 'night'] as const;
 export type HourlyPart = (typeof HOURLY_PARTS)[number];
 
 function withinLegalHours({ weeklyHours, daysPerWeek }: Hours): number {

@@ -7,6 +7,9 @@ export interface Deferred<Parts> {
   part<Name extends keyof Parts>(name: Name): Parts[Name];
 }
 
+/** The connection went before the app was cached. The user's data has no part in it. */
+export const NOT_DOWNLOADED = new Error('A screen could not be downloaded');
+
 /** Components whose code comes later. `React.lazy` would hold each back by 300 ms on arrival. */
 export function deferred<Parts>(importParts: () => Promise<Parts>): Deferred<Parts> {
   const useParts = create<Parts | null>(() => null);
@@ -17,7 +20,7 @@ export function deferred<Parts>(importParts: () => Promise<Parts>): Deferred<Par
       function OnceLoaded(props: object): ReactElement | undefined {
         const Part = useParts()?.[name] as ComponentType | undefined;
         const { showBoundary } = useErrorBoundary();
-        useEffect(() => void load().catch(showBoundary), [showBoundary]);
+        useEffect(() => void load().catch(() => showBoundary(NOT_DOWNLOADED)), [showBoundary]);
         return Part && <Part {...props} />;
       }
       return OnceLoaded as Parts[Name];

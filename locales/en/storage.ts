@@ -54,6 +54,7 @@ export const storage = {
     continue: 'Continue',
   },
   crash: {
+    offline: 'This screen has not been downloaded yet. Check your connection and try again.',
     title: 'Something went wrong',
     body: 'Your saved data is untouched. If trying again does not help, save a backup and then delete the data.',
   },

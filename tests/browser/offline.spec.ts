@@ -1,10 +1,11 @@
 import { chromium } from '@playwright/test';
 
+import { en } from '@/locales/en';
 import { launchOptions } from '@/scripts/browser';
 import { folderListener, serve, serveFolder } from '@/scripts/serve';
 import { SALARIED } from '@/tests/support/samples';
 
-import { expect, test } from './support/app';
+import { driver, expect, test } from './support/app';
 import { OTHER_BUILD } from './support/serveBuilds';
 
 test.use({ serviceWorkers: 'allow' });
@@ -126,5 +127,22 @@ test('files are sent compressed, and only hashed ones may be kept', async ({ req
   expect(script.headers()).toMatchObject({
     'content-encoding': 'br',
     'cache-control': expect.stringContaining('immutable'),
+  });
+});
+
+test.describe('before the app is cached', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('a lost connection is named, and deleting is not advised', async ({ page }) => {
+    // The usual driver would fail the test on the refused request.
+    const app = driver(page, en);
+    await page.route(/laterParts/, (request) => request.abort());
+    await app.open({ sample: SALARIED });
+    await app.go('Settings');
+    await expect(page.getByText('Check your connection')).toBeVisible();
+    await expect(app.button('Delete all data')).toBeHidden();
+    await page.unroute(/laterParts/);
+    await app.button('Try again').click();
+    await expect(app.id('backup-restore')).toBeVisible();
   });
 });

@@ -4,6 +4,7 @@ import { sharing } from '@/services/sharing';
 import { watchOtherWindows } from '@/services/storage/otherWindows';
 import { widgets } from '@/services/widget';
 
+import { watchSystemAccess } from './accessibility';
 import { startClock, useClock, useInFront } from './clock';
 import { watchRotation } from './deskMode';
 import { followClock, followOtherWindows, load, logCheck } from './ledger';
@@ -49,6 +50,7 @@ export function startApp(): () => void {
   const stops = [
     startClock(),
     watchRotation(),
+    watchSystemAccess(),
     useClock.subscribe(followClock),
     useInFront.subscribe((inFront) => (inFront ? comeBack() : leave())),
     watchOtherWindows(followOtherWindows),

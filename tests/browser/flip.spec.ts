@@ -51,3 +51,22 @@ test('once the cards have turned, both halves of each show the new digit', async
   });
   expect(seen).toEqual(['532370', '532370']);
 });
+
+test('cards that come and go with the night face leave no listener behind', async ({
+  app,
+  page,
+  context,
+}) => {
+  const session = await context.newCDPSession(page);
+  async function listenersAfterANight() {
+    for (const choice of ['Dim on', 'Dim 22–07', 'Dim off']) {
+      await app.id('desk-dim').click();
+      await expect(app.id('desk-dim')).toContainText(choice);
+    }
+    await session.send('HeapProfiler.collectGarbage');
+    return (await session.send('Memory.getDOMCounters')).jsEventListeners;
+  }
+  await app.open({ sample: { ...SALARIED, profile: { theme: 'flip' } } });
+  const first = await listenersAfterANight();
+  expect(await listenersAfterANight()).toBeLessThanOrEqual(first);
+});

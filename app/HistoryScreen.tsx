@@ -52,6 +52,7 @@ export function HistoryScreen(): ReactElement {
       />
       <FAB
         icon="plus"
+        animated={false}
         color={onPrimary}
         accessibilityLabel={t('history.add')}
         onPress={() => goTo('Entry')}

@@ -5,7 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ComponentProps, type ReactElement, useEffect, useMemo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Platform, useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Glyph, type GlyphName } from '@/components/layouts/Glyph';
@@ -65,13 +65,16 @@ export function Root(): ReactElement {
         <StatusBar style="light" />
         {/* Android shows the bar again after the desk clock only if this says so. */}
         <NavigationBar hidden={false} />
-        <RepeatGuard>
-          <ErrorBoundary FallbackComponent={ErrorScreen} resetKeys={[status]}>
-            {canDraw && (status === 'newer' ? <UpdateScreen /> : <Navigator />)}
-            <Toast />
-          </ErrorBoundary>
-          <QuestionDialog />
-        </RepeatGuard>
+        {/* The provider above overwrites the theme's animation scale. */}
+        <ThemeProvider theme={theme}>
+          <RepeatGuard>
+            <ErrorBoundary FallbackComponent={ErrorScreen} resetKeys={[status]}>
+              {canDraw && (status === 'newer' ? <UpdateScreen /> : <Navigator />)}
+              <Toast />
+            </ErrorBoundary>
+            <QuestionDialog />
+          </RepeatGuard>
+        </ThemeProvider>
       </PaperProvider>
     </SafeAreaProvider>
   );

@@ -1,5 +1,5 @@
 import type { ScaleLinear } from 'd3-scale';
-import { area, curveStep } from 'd3-shape';
+import { curveStep, line } from 'd3-shape';
 import { memo, type ReactElement } from 'react';
 import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg';
 
@@ -35,11 +35,7 @@ export const CurveDrawing = memo(function CurveDrawing({
   const palette = usePalette();
   const { hidden } = useAmounts();
   const floor = level(0);
-  const filled = area<number>()
-    .x((_, offset) => x(from + offset))
-    .y0(floor)
-    .y1(level)
-    .curve(curveStep);
+  const outline = line<number>((_, offset) => x(from + offset), level).curve(curveStep)(owed)!;
   const label = { fontFamily: FONTS.regular.fontFamily, fontSize: 11, fill: palette.quiet };
   const everyNth = Math.ceil((12 * MONTH_LABEL_WIDTH) / width);
   const months = Array.from({ length: 13 }, (_, index) =>
@@ -62,7 +58,7 @@ export const CurveDrawing = memo(function CurveDrawing({
           fill={palette.warning}
         />
       ))}
-      <Path d={filled(owed)!} fill={palette.progress} fillOpacity={0.14} />
+      <Path d={`${outline}V${floor}H${x(from)}Z`} fill={palette.progress} fillOpacity={0.14} />
       {amounts.map((amount) => (
         <G key={amount}>
           <Line x1={0} x2={width} y1={y(amount)} y2={y(amount)} stroke={palette.rule} />
@@ -86,7 +82,7 @@ export const CurveDrawing = memo(function CurveDrawing({
         </G>
       ))}
       <Path
-        d={filled.lineY1()(owed)!}
+        d={outline}
         fill="none"
         stroke={palette.progress}
         strokeWidth={2}

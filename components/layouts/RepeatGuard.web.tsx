@@ -10,7 +10,8 @@ shield.style.cssText = `position:fixed;z-index:2147483647;padding:${reach}px;mar
 shield.onmousedown = (event) => event.preventDefault();
 
 // An animation keeps real time, whatever happens to the clock and its timers.
-const sinceTap = new Animation(new KeyframeEffect(null, null, milliseconds));
+// It is all delay: a duration would have the browser work on every frame.
+const sinceTap = new Animation(new KeyframeEffect(null, null, { delay: milliseconds }));
 sinceTap.onfinish = () => shield.remove();
 
 function release(): void {

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/themes';
-import { useMinute } from '@/hooks/useFigures';
 import { usePalette } from '@/hooks/usePalette';
+import { useEachMinute } from '@/hooks/useScreenClock';
 import { type Line, valueAt } from '@/payroll/line';
+import { cut } from '@/units/rounding';
 
 interface BarProps {
   label: string;
@@ -30,14 +31,14 @@ export function Progress(props: BarProps & { percent: number }): ReactElement {
   );
 }
 
-/** How far a live amount is toward a total. A minute moves it less than a pixel. */
+/** How far a live amount is toward a total. It is redrawn for each thousandth, about a pixel. */
 export function LiveProgress({
   line,
   total = 100,
   ...bar
 }: BarProps & { line: Line; total?: number }): ReactElement {
-  const amount = valueAt(line, useMinute());
-  return <Progress percent={(amount / total) * 100} {...bar} />;
+  const thousandths = useEachMinute(({ start }) => cut((valueAt(line, start) / total) * 1000));
+  return <Progress percent={thousandths / 10} {...bar} />;
 }
 
 const styles = StyleSheet.create({ bar: { height: 6, borderRadius: 3 } });
